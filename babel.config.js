@@ -1,0 +1,16 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: [
+    [
+      'module-resolver',
+      {
+        alias: {
+          '@': './src',
+          '@core': './core',
+          '@server': './server',
+          '@dev': './dev',
+        },
+      },
+    ],
+  ],
+};

@@ -1,0 +1,44 @@
+import type { Performer, Song } from './show';
+
+/** The form in which labels are compared, so that "t 3" and "T–3" both find T3. */
+const labelKey = (label: string): string =>
+  label
+    .normalize('NFKC')
+    .replace(/[\s\u200b\u2010-\u2015\u2212-]/g, '')
+    .toUpperCase();
+
+/** The entry with exactly this label, else the only one that it could mean. */
+export function findByLabel<Entry extends { label: string }>(
+  entries: readonly Entry[],
+  label: string,
+): Entry | undefined {
+  const exact = entries.find(entry => entry.label === label);
+  if (exact) {
+    return exact;
+  }
+  const key = labelKey(label);
+  const alike = entries.filter(entry => labelKey(entry.label) === key);
+  return alike.length === 1 ? alike[0] : undefined;
+}
+
+/**
+ * Who a label stands for in each song. A label that the import made up holds
+ * within one export only: `homeExportId`, or else the first export that has it.
+ */
+export function performersByLabel(
+  songs: readonly Pick<Song, 'exportId' | 'performers'>[],
+  label: string,
+  homeExportId?: string,
+): (Performer | undefined)[] {
+  const found = songs.map(song => findByLabel(song.performers, label));
+  const home = homeExportId ?? songs.find((_, index) => found[index])?.exportId;
+  return found.map((performer, index) =>
+    performer?.labelOrigin === 'cast' || songs[index].exportId === home
+      ? performer
+      : undefined,
+  );
+}
+
+/** Orders labels and file names as people do: T2 before T10. */
+export const compareNaturally = new Intl.Collator('en', { numeric: true })
+  .compare;
