@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#0b1113</color>
+</resources>
