@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { WORDINGS } from '../drill/coordinates';
+
 import { requiredName } from './text';
 
 export const NEAREST_RANGE = { min: 1, max: 30 } as const;
@@ -42,7 +44,7 @@ export type Perspective = z.infer<typeof perspectiveSchema>;
 export const preferencesSchema = z.object({
   /** Null until the user chooses: staff then start on the director side, others on the performer side. */
   perspective: perspectiveSchema.nullable(),
-  wording: z.enum(['insideOutside', 'from']),
+  wording: z.enum(WORDINGS),
   gridLines: z.boolean(),
   /** Positive makes the drill later, for speakers that lag. */
   audioOffsetMs: z

@@ -67,6 +67,8 @@ export const songChangeSchema = z.object({
   audioStartMs: audioStartSchema.optional(),
   /** The tempo from a set on. A null `bpm` takes that change back. */
   tempo: z.object({ setId: z.uuid(), bpm: tempoSchema.nullable() }).optional(),
+  /** Removes the song's audio or sync file. */
+  detach: z.enum(['audio', 'sync']).optional(),
 });
 export type SongChange = z.infer<typeof songChangeSchema>;
 

@@ -16,12 +16,10 @@ export const drillSetSchema = z.object({
   endMeasure: z.int().nullable(),
   productionNotes: z.array(z.string()),
   tempoBpm: z.number(),
-  /** The tempo that staff set from this set on, if they did. */
-  staffTempoBpm: z.number().nullable(),
   /** When count 1 lands, on the audio's clock. */
-  startMs: z.number(),
+  startMs: z.int(),
   /** When each count lands, from count 1, if a sync file says so. */
-  landingsMs: z.array(z.number()).nullable(),
+  landingsMs: z.array(z.int()).nullable(),
 });
 export type DrillSet = z.infer<typeof drillSetSchema>;
 
@@ -34,7 +32,7 @@ export const dotSchema = z.object({
   restyles: z.array(
     z.object({ fromCount: z.int(), symbol: z.string(), color: z.string() }),
   ),
-  /** Every position in set order, as `packing.ts` writes them. */
+  /** Every position in set order, in the form that `packedForm.ts` describes. */
   positions: z.string(),
 });
 export type Dot = z.infer<typeof dotSchema>;

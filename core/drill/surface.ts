@@ -77,3 +77,9 @@ export const surfaceSchema = z.object({
   props: z.array(shapeSchema),
 });
 export type Surface = z.infer<typeof surfaceSchema>;
+
+/** Covers and then props, in the order in which they are drawn. */
+export const shapesOf = (surface: Surface): Shape[] => [
+  ...(surface.floorCover?.shapes ?? []),
+  ...surface.props,
+];

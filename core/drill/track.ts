@@ -74,3 +74,18 @@ export function positionAt(track: Track, setIndex: number): Position {
     ...(waypoints.length > 0 && { waypoints }),
   };
 }
+
+const BEZIER_SAMPLES = 200;
+
+/** The move into a set as straight stretches, from its start to its dot. */
+export function outlineOf(track: Track, setIndex: number): Waypoint[] {
+  const counts = track[track[setIndex + 1] - KNOT_SIZE];
+  const { control, waypoints = [] } = positionAt(track, setIndex);
+  const sampled = control
+    ? Array.from(
+        { length: BEZIER_SAMPLES + 1 },
+        (_, sample) => (counts * sample) / BEZIER_SAMPLES,
+      )
+    : [0, ...waypoints.map(waypoint => waypoint.count), counts];
+  return sampled.map(count => ({ count, ...spotAt(track, setIndex, count) }));
+}
