@@ -1,0 +1,2 @@
+/** One file of an upload. */
+export type ShowFile = { name: string; bytes: Buffer };
