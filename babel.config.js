@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 module.exports = {
   presets: ['babel-preset-expo'],
   plugins: [
@@ -12,5 +14,14 @@ module.exports = {
         },
       },
     ],
+  ],
+  overrides: [
+    {
+      // The plugin inlines every `process.env` value that it meets, so it sees one file.
+      test: file => file === path.join(__dirname, 'index.js'),
+      plugins: [
+        ['module:react-native-dotenv', { allowlist: ['STEPOFF_API_URL'] }],
+      ],
+    },
   ],
 };
