@@ -46,7 +46,7 @@ export const tokens: SecureTokenStore = {
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
-    await mkdir(INSTALL_MARKER);
+    await mkdir(INSTALL_MARKER, { NSURLIsExcludedFromBackupKey: true });
   },
   clear,
 };
