@@ -43,10 +43,14 @@ function nearestIndex(
   return (tied ? winsTies(lines[earlier]) : lead > 0) ? earlier : later;
 }
 
-function sideToSide(surface: Surface, x: number, wording: Wording): string {
+/** The yard line or floor line that a spot is measured from. */
+export function sideToSideLandmark(surface: Surface, x: number): Landmark {
   const lines = landmarksOf(surface.xLines);
-  const index = nearestIndex(lines, x, () => true);
-  const line = lines[index];
+  return lines[nearestIndex(lines, x, () => true)];
+}
+
+function sideToSide(surface: Surface, x: number, wording: Wording): string {
+  const line = sideToSideLandmark(surface, x);
   const steps = quarterSteps(x - line.atSteps);
   const lineSide = sideOf(surface, line.atSteps);
   if (steps === 0) {
@@ -59,7 +63,8 @@ function sideToSide(surface: Surface, x: number, wording: Wording): string {
   if (wording === 'insideOutside') {
     return `${lead} ${side === towardSide ? 'outside' : 'inside'} ${line.name}`;
   }
-  const nextIndex = index + (towardSide === 1 ? -1 : 1);
+  const lines = landmarksOf(surface.xLines);
+  const nextIndex = lines.indexOf(line) + (towardSide === 1 ? -1 : 1);
   const beyond =
     surface.type === 'football' && line.name === 'goal line'
       ? 'toward end zone'

@@ -1,3 +1,5 @@
+import { groupBy } from '../lists';
+
 import type { Performer, Song } from './show';
 
 /** The form in which labels are compared, so that "t 3" and "T–3" both find T3. */
@@ -42,3 +44,20 @@ export function performersByLabel(
 /** Orders labels and file names as people do: T2 before T10. */
 export const compareNaturally = new Intl.Collator('en', { numeric: true })
   .compare;
+
+/** The cast by section, narrowed to the labels that start as typed, or else to such sections. */
+export function searchCast<Entry extends { label: string; section: string }>(
+  cast: readonly Entry[],
+  typed: string,
+): { section: string; entries: Entry[] }[] {
+  const key = labelKey(typed);
+  const byLabel = cast.filter(entry => labelKey(entry.label).startsWith(key));
+  const found =
+    byLabel.length > 0
+      ? byLabel
+      : cast.filter(entry => labelKey(entry.section).includes(key));
+  found.sort((a, b) => compareNaturally(a.label, b.label));
+  return [...groupBy(found, entry => entry.section)]
+    .map(([section, entries]) => ({ section, entries }))
+    .sort((a, b) => compareNaturally(a.section, b.section));
+}

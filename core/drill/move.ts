@@ -33,7 +33,8 @@ export type Move = LinesMet & {
   marchingMidway: Waypoint | null;
 };
 
-const LARGE_STEP_BELOW = 4;
+export const isLargeStep = (stepSize: number | null): boolean =>
+  stepSize !== null && stepSize < 4;
 
 function halfwayCount(marched: Leg[]): number {
   let left = sum(marched.map(leg => leg.counts)) / 2;
@@ -79,7 +80,7 @@ export function moveOf(
     legs,
     distanceSteps: sum(legs.map(leg => leg.distanceSteps)),
     stepSize: moves ? stepSize : null,
-    largeStep: stepSize < LARGE_STEP_BELOW,
+    largeStep: isLargeStep(stepSize),
     turns: turnsOf(spots),
     midway: moves ? at(counts / 2) : null,
     marchingMidway: moves && halfway !== counts / 2 ? at(halfway) : null,

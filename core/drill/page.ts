@@ -1,0 +1,62 @@
+import { moveOf, type Move } from './move';
+import type { DrillSet, Performer, Song } from './show';
+
+/** One page of one performer's drill book. */
+export type Page = {
+  performer: Performer;
+  set: DrillSet;
+  move: Move;
+  /** The set that the move steps off from. */
+  previousSet: DrillSet | null;
+  /** The move that steps off from this set's dot. */
+  next: { set: DrillSet; move: Move } | null;
+  /** What the last rewrite did to this page, if anything. */
+  change: Performer['changes'][number] | null;
+};
+
+/** Whether `later` is a part of the same file that follows on in the same music. */
+export const runsOn = (
+  earlier: Song | undefined,
+  later: Song | undefined,
+): boolean =>
+  earlier !== undefined &&
+  earlier.exportId === later?.exportId &&
+  later.sets[0].startMs > earlier.sets[0].startMs;
+
+export function pageOf(
+  songs: Song[],
+  songIndex: number,
+  setIndex: number,
+  performer: Performer,
+): Page {
+  const [before, song, after] = [
+    songs[songIndex - 1],
+    songs[songIndex],
+    songs[songIndex + 1],
+  ];
+
+  function nextMove(): Page['next'] {
+    if (setIndex + 1 < song.sets.length) {
+      return {
+        set: song.sets[setIndex + 1],
+        move: moveOf(song, performer, setIndex + 1),
+      };
+    }
+    const same =
+      runsOn(song, after) &&
+      after.performers.find(each => each.label === performer.label);
+    return same ? { set: after.sets[0], move: moveOf(after, same, 0) } : null;
+  }
+
+  return {
+    performer,
+    set: song.sets[setIndex],
+    move: moveOf(song, performer, setIndex),
+    previousSet:
+      song.sets[setIndex - 1] ??
+      (runsOn(before, song) ? before.sets[before.sets.length - 1] : null),
+    next: nextMove(),
+    change:
+      performer.changes.find(change => change.setIndex === setIndex) ?? null,
+  };
+}
