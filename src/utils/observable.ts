@@ -1,0 +1,21 @@
+export type Observable<Value> = {
+  get: () => Value;
+  subscribe: (listener: () => void) => () => void;
+};
+
+/** A value that a service owns and screens watch. */
+export function observable<Value>(initial: Value) {
+  let value = initial;
+  const listeners = new Set<() => void>();
+  return {
+    get: () => value,
+    set: (next: Value) => {
+      value = next;
+      listeners.forEach(listener => listener());
+    },
+    subscribe: (listener: () => void) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
