@@ -1,0 +1,48 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { useEffect, useMemo } from 'react';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Banners } from '@/components/Banners';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { createAccount } from '@/services/account';
+import type { Device } from '@/services/device/device';
+import { AppContext } from '@/store/AppContext';
+import { colorsByScheme } from '@/theme/theme';
+import { SchemeContext } from '@/theme/useColors';
+
+type Props = { device: Device; apiUrl: string };
+
+const styles = StyleSheet.create({ app: { flex: 1 } });
+
+export default function App({ device, apiUrl }: Props) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const app = useMemo(
+    () => ({
+      device,
+      account: createAccount(device, createAsyncStorage('stepoff'), { apiUrl }),
+    }),
+    [device, apiUrl],
+  );
+  useEffect(() => void app.account.start(), [app]);
+
+  return (
+    <GestureHandlerRootView
+      style={[styles.app, { backgroundColor: colorsByScheme[scheme].ground }]}
+    >
+      <SafeAreaProvider>
+        <SchemeContext value={scheme}>
+          <StatusBar
+            barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+          />
+          <AppContext value={app}>
+            <AppNavigator />
+          </AppContext>
+          <Banners />
+          <device.music.Output />
+        </SchemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

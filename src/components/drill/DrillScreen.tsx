@@ -1,0 +1,112 @@
+import { memo, useState, type ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useSettings } from '@/hooks/useSettings';
+import { useShow } from '@/store/ShowContext';
+
+import { RoundButton } from '../ActionButton';
+import { TitleBar, useShellStyles } from '../ScreenShell';
+import { Stack } from '../Stack';
+import { TextScale } from '../Text';
+
+import { Transport, ViewToggle } from './controls';
+import { DrillLayout, useDrillLayout } from './DrillLayout';
+import { DrillTray, type TrayName } from './DrillTray';
+import type { FieldActions } from './MoreMenu';
+import { ShowNotices } from './ShowNotices';
+import { NotesButton, PerformerButton } from './titleButtons';
+
+type ScreenName = 'DrillBook' | 'FieldView' | 'CountFollower';
+
+const Controls = memo(
+  ({
+    name,
+    openTray,
+  }: {
+    name: ScreenName;
+    openTray: (tray: TrayName) => void;
+  }) => {
+    const { flip } = useShow();
+    const { hand, compact } = useDrillLayout();
+    const counts = name === 'CountFollower';
+    const more = (
+      <RoundButton label="More" glyph="more" onPress={() => openTray('more')} />
+    );
+    const toggle = !counts && <ViewToggle current={name} compact={compact} />;
+    const transport = (
+      <Transport by={counts ? 'count' : 'set'} wide={counts && !hand} />
+    );
+    return hand ? (
+      <>
+        {more}
+        <RoundButton label="Flip the field" glyph="flip" onPress={flip} />
+        {toggle}
+        {transport}
+      </>
+    ) : (
+      <>
+        {transport}
+        {toggle && <Stack fill />}
+        {toggle}
+        {more}
+      </>
+    );
+  },
+);
+
+type Props = {
+  name: ScreenName;
+  title: string;
+  subtitle: string;
+  lead?: ReactNode;
+  stage: ReactNode;
+  details?: ReactNode;
+  fieldActions: FieldActions;
+};
+
+/** The frame of every screen with a field: its title, its controls and its trays. */
+export function DrillScreen({
+  name,
+  title,
+  subtitle,
+  lead,
+  stage,
+  details,
+  fieldActions,
+}: Props) {
+  const { ground } = useShellStyles();
+  const { view } = useSettings();
+  const [tray, setTray] = useState<TrayName | null>(null);
+  return (
+    <SafeAreaView style={ground}>
+      <TextScale value={view.fontScale}>
+        <DrillLayout
+          head={
+            <TitleBar
+              title={title}
+              subtitle={subtitle}
+              actions={
+                <>
+                  {name === 'DrillBook' && <NotesButton />}
+                  <PerformerButton openTray={setTray} />
+                </>
+              }
+            />
+          }
+          lead={
+            <>
+              <ShowNotices />
+              {lead}
+            </>
+          }
+          stage={stage}
+          details={details}
+          controls={<Controls name={name} openTray={setTray} />}
+        />
+      </TextScale>
+      {tray && (
+        <DrillTray name={tray} onChange={setTray} fieldActions={fieldActions} />
+      )}
+    </SafeAreaView>
+  );
+}

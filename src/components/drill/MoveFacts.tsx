@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/theme';
+import type { Move } from '@core/drill/move';
+import {
+  crossingsText,
+  distanceText,
+  landingsText,
+  legsText,
+  SHAPE_TEXT,
+  stepSizeText,
+  turnsText,
+} from '@core/drill/phrases';
+import { capitalized, quantity } from '@core/words';
+
+import { Panel } from '../Panel';
+import { Row } from '../Stack';
+import { Tag } from '../Tag';
+import { Text, useTextScale } from '../Text';
+
+const LEAST_WIDTH_DP = 116;
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  fact: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
+});
+
+const lines = (...texts: (string | false | null)[]) =>
+  texts.filter(Boolean).join('\n');
+
+/** The two things to know while marching: how big the steps are, and when each line goes by. */
+export const MoveFacts = memo(({ move }: { move: Move }) => {
+  const fact = [styles.fact, { flexBasis: LEAST_WIDTH_DP * useTextScale() }];
+  const { crossings, hashCrossings } = move;
+  const shape =
+    move.shape === 'hold'
+      ? `For ${quantity(move.counts, 'count')}`
+      : `${capitalized(SHAPE_TEXT[move.shape])}, ${distanceText(move.distanceSteps)}`;
+  const how = lines(legsText(move.legs), turnsText(move.turns));
+  const alsoMet = lines(
+    crossings.length === 1 && crossings[0].line,
+    hashCrossings.length > 0 && capitalized(crossingsText(hashCrossings)),
+    landingsText(move),
+  );
+
+  return (
+    <View style={styles.facts}>
+      <Panel gap="none" testID="step-size" accessible style={fact}>
+        <Text kind="caps" tone="muted">
+          Step size
+        </Text>
+        <Text kind="figure" tone={move.largeStep ? 'warning' : 'ink'}>
+          {stepSizeText(move.stepSize)}
+        </Text>
+        {move.largeStep && (
+          <Row>
+            <Tag label="Large step" tone="warning" glyph="warning" />
+          </Row>
+        )}
+        {how ? <Text kind="smallStrong">{how}</Text> : null}
+        <Text kind="small" tone="muted">
+          {shape}
+        </Text>
+      </Panel>
+      <Panel gap="none" testID="crossings" accessible style={fact}>
+        <Text kind="caps" tone="muted">
+          {crossings.length > 1 ? 'Crosses on count' : 'Crosses'}
+        </Text>
+        {crossings.length > 1 ? (
+          crossings.map(({ count, line }, index) => (
+            <Text key={index} kind="small">
+              <Text kind="listedFigure">{`${count}`.padEnd(4, '\u00a0')}</Text>{' '}
+              {line}
+            </Text>
+          ))
+        ) : (
+          <Text kind="figure" tone={crossings.length > 0 ? 'ink' : 'muted'}>
+            {crossings.length > 0 ? `count ${crossings[0].count}` : 'None'}
+          </Text>
+        )}
+        {alsoMet ? (
+          <Text kind="small" tone="muted">
+            {alsoMet}
+          </Text>
+        ) : null}
+      </Panel>
+    </View>
+  );
+});

@@ -1,0 +1,92 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+
+import { useColors } from '@/theme/useColors';
+import { clamp } from '@core/drill/geometry';
+import { locate } from '@core/drill/timing';
+import { spotAt, type Track } from '@core/drill/track';
+
+import type { Neighbor } from './crowd';
+import { byColor, visibleOn } from './dotColors';
+import { useLive } from './fieldContext';
+import type { Lens } from './lens';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+/** Path data is in tenths of a dp, since whole numbers are much quicker to write and to read. */
+const TENTHS = 10;
+
+/** A dot grows with the zoom, within what is legible. */
+export function dotSizeDp(lens: Lens, scale: number): number {
+  'worklet';
+  return clamp(Math.abs(lens.stepX) * 1.3, 5, 10) * scale;
+}
+
+const DotsOfColor = memo(
+  ({
+    tracks,
+    color,
+    scale,
+  }: {
+    tracks: Track[];
+    color: string;
+    scale: number;
+  }) => {
+    const { liveLens, songCount, setCounts } = useLive();
+    const drawn = useAnimatedProps(() => {
+      const lens = liveLens.get();
+      const { setIndex, count } = locate(setCounts, songCount.get());
+      let d = '';
+      for (let index = 0; index < tracks.length; index++) {
+        const spot = spotAt(tracks[index], setIndex, count);
+        const x = Math.round((lens.originX + spot.x * lens.stepX) * TENTHS);
+        const y = Math.round((lens.originY + spot.y * lens.stepY) * TENTHS);
+        d += 'M' + x + ' ' + y + 'h1';
+      }
+      return { d, strokeWidth: dotSizeDp(lens, scale) * TENTHS };
+    });
+    return (
+      <AnimatedPath
+        testID="dots"
+        animatedProps={drawn}
+        stroke={color}
+        strokeLinecap="round"
+        fill="none"
+      />
+    );
+  },
+);
+
+type Props = {
+  neighbors: Neighbor[];
+  scale: number;
+  width: number;
+  height: number;
+};
+
+/** Everybody's dots, as one path for each color that is built on the UI thread. React takes no part in a frame. */
+export const CrowdDots = memo(({ neighbors, scale, width, height }: Props) => {
+  const { turf } = useColors();
+  const groups = useMemo(
+    () =>
+      byColor(neighbors).map(group => ({
+        color: visibleOn(turf, group[0].color),
+        tracks: group.map(each => each.track),
+      })),
+    [neighbors, turf],
+  );
+  return (
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`0 0 ${width * TENTHS} ${height * TENTHS}`}
+      style={StyleSheet.absoluteFill}
+    >
+      {groups.map((group, index) => (
+        <DotsOfColor key={index} {...group} scale={scale} />
+      ))}
+    </Svg>
+  );
+});

@@ -1,0 +1,66 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { G, Path } from 'react-native-svg';
+
+import { useColors } from '@/theme/useColors';
+import { boundsOf } from '@core/drill/geometry';
+import type { Surface } from '@core/drill/surface';
+
+import { useSight } from './fieldContext';
+import { cornersOf, project, xy } from './lens';
+import { StillDrawing } from './StillLayer';
+import { groundOf, surfaceLines } from './surfaceLines';
+
+type Props = {
+  surface: Surface;
+  gridLines: boolean;
+  /** Lies on the ground, under the lines. */
+  children: ReactNode;
+};
+
+const styles = StyleSheet.create({ ground: { position: 'absolute' } });
+
+export const SurfaceLayer = memo(({ surface, gridLines, children }: Props) => {
+  const colors = useColors();
+  const { lens, viewport } = useSight();
+  const lines = surfaceLines(surface, lens, viewport);
+  const { minX, minY, maxX, maxY } = boundsOf(
+    cornersOf(groundOf(surface)).map(corner => project(lens, corner)),
+  );
+  const ends = [0, surface.widthSteps]
+    .map(x => project(lens, { x, y: 0 }).x)
+    .sort((a, b) => a - b);
+  const endZones = [minX, maxX]
+    .map((x, side) => `M${xy({ x, y: minY })}H${ends[side]}V${maxY}H${x}Z`)
+    .join('');
+
+  return (
+    <>
+      <View
+        style={[
+          styles.ground,
+          {
+            left: minX,
+            top: minY,
+            width: maxX - minX,
+            height: maxY - minY,
+            backgroundColor: colors.turf,
+          },
+        ]}
+      />
+      {children}
+      <StillDrawing>
+        <Path d={endZones} fill={colors.accent} fillOpacity={0.08} />
+        <G stroke={colors.fieldLine} fill="none">
+          {gridLines && (
+            <Path testID="step-grid" d={lines.steps} strokeOpacity={0.13} />
+          )}
+          {gridLines && <Path d={lines.minor} strokeOpacity={0.24} />}
+          <Path d={lines.hashGuides} strokeOpacity={0.45} />
+          <Path d={lines.major + lines.ticks} strokeWidth={1.5} />
+          <Path d={lines.hashes} strokeWidth={2.5} />
+        </G>
+      </StillDrawing>
+    </>
+  );
+});

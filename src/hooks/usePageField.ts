@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+
+import { tapped } from '@/components/field/crowd';
+import { pageFrame } from '@/components/field/frames';
+import { project, type Lens } from '@/components/field/lens';
+import { useCamera } from '@/components/field/useCamera';
+import { useShow } from '@/store/ShowContext';
+import type { Point } from '@core/drill/surface';
+import { locate } from '@core/drill/timing';
+import { spotAt } from '@core/drill/track';
+
+import type { CurrentSet } from './usePlayback';
+import { useScene } from './useScene';
+
+/** A field framed on one page's paths. A tap goes to a count of the path, or opens a neighbor's page. */
+export function usePageField(current: CurrentSet, detail: 'book' | 'move') {
+  const { player, pick, perspective } = useShow();
+  const { song, songIndex, setIndex, page } = current;
+  const scene = useScene(current);
+  const frame = useMemo(
+    () =>
+      page
+        ? pageFrame(song.surface, page, detail === 'book')
+        : song.surface.border,
+    [song, page, detail],
+  );
+  const camera = useCamera(song.surface, perspective, frame);
+
+  function onTap(tap: Point, lens: Lens) {
+    const now = locate(scene.setCounts, scene.songCount.get());
+    const counts = (page?.move.spots ?? []).map((spot, count) => ({
+      at: project(lens, spot),
+      open: () => {
+        player.pause();
+        player.seek({ songIndex, setIndex, count });
+      },
+    }));
+    const neighbors = scene.neighbors.map(({ track, performer }) => ({
+      at: project(lens, spotAt(track, now.setIndex, now.count)),
+      open: () => performer && pick?.(performer),
+    }));
+    // Where a hold ends the move, the dot means the set and not the count of getting there.
+    tapped(tap, [...counts.slice(-1), ...counts, ...neighbors])?.open();
+  }
+
+  return { scene, camera, detail, onTap, onFit: camera.reframe };
+}

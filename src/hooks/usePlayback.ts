@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useSyncExternalStore } from 'react';
+
+import type { Playback } from '@/services/player/Player';
+import { useShow } from '@/store/ShowContext';
+import { pageOf } from '@core/drill/page';
+import { stepCount, turnPage } from '@core/drill/places';
+
+const never = () => () => {};
+
+/** One plain value of the playback. A screen that is covered does not follow it. */
+export function usePlayback<Value>(
+  select: (playback: Playback) => Value,
+): Value {
+  const { state } = useShow().player;
+  return useSyncExternalStore(useIsFocused() ? state.subscribe : never, () =>
+    select(state.get()),
+  );
+}
+
+/** The song and set that the show is on, with the selected performer's page for it. */
+export function useCurrentSet() {
+  const { show, performers } = useShow();
+  const songIndex = usePlayback(playback => playback.songIndex);
+  const setIndex = usePlayback(playback => playback.setIndex);
+  return useMemo(() => {
+    const song = show.songs[songIndex];
+    const performer = performers[songIndex];
+    const page = performer
+      ? pageOf(show.songs, songIndex, setIndex, performer)
+      : null;
+    return { songIndex, setIndex, song, set: song.sets[setIndex], page };
+  }, [show, performers, songIndex, setIndex]);
+}
+export type CurrentSet = ReturnType<typeof useCurrentSet>;
+
+const STEPPERS = { set: turnPage, count: stepCount };
+
+/** Going back and on by a set or by a count. */
+export function useStepping(by: keyof typeof STEPPERS) {
+  const { show, player } = useShow();
+  const hasBefore = usePlayback(
+    playback => STEPPERS[by](show.songs, playback, -1) !== null,
+  );
+  const hasAfter = usePlayback(
+    playback => STEPPERS[by](show.songs, playback, 1) !== null,
+  );
+  const step = useMemo(
+    () => (direction: 1 | -1) => {
+      const place = STEPPERS[by](show.songs, player.state.get(), direction);
+      if (place) {
+        if (by === 'count') {
+          player.pause();
+        }
+        player.seek(place);
+      }
+    },
+    [by, show, player],
+  );
+  return { hasBefore, hasAfter, step };
+}

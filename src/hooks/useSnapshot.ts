@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { pageFrame } from '@/components/field/frames';
+import { atLeast, cornersOf } from '@/components/field/lens';
+import { useCamera } from '@/components/field/useCamera';
+import { useShow } from '@/store/ShowContext';
+import type { Stroke } from '@core/contract/notes';
+import { boundsOf } from '@core/drill/geometry';
+
+import { useCurrentSet } from './usePlayback';
+import { useScene } from './useScene';
+
+const LEAST_STEPS = 24;
+
+/** The field with everybody on the current set's dots, framed on the performer and on these strokes. */
+export function useSnapshot(strokes: Stroke[]) {
+  const current = useCurrentSet();
+  const { song, set, setIndex, page } = current;
+  const scene = useScene(current);
+  const dotCount = scene.setCounts[setIndex];
+  const songCount = useDerivedValue(() => dotCount);
+  const frame = useMemo(() => {
+    const around = page
+      ? atLeast(pageFrame(song.surface, page, true), LEAST_STEPS)
+      : song.surface.border;
+    return boundsOf([
+      ...cornersOf(around),
+      ...strokes.flatMap(stroke => stroke.points.map(([x, y]) => ({ x, y }))),
+    ]);
+  }, [song, page, strokes]);
+  const camera = useCamera(song.surface, useShow().perspective, frame);
+  return { camera, scene: { ...scene, songCount, count: set.counts } };
+}

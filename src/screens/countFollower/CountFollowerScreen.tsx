@@ -1,0 +1,44 @@
+import { CoordinatePanel } from '@/components/drill/CoordinatePanel';
+import { DrillScreen } from '@/components/drill/DrillScreen';
+import { FieldStage } from '@/components/drill/FieldStage';
+import { NoPerformer } from '@/components/drill/ShowNotices';
+import { usePageField } from '@/hooks/usePageField';
+import { useCurrentSet, usePlayback } from '@/hooks/usePlayback';
+import { joined } from '@/utils/joined';
+import { countEvents } from '@core/drill/pageWords';
+import { paceText } from '@core/drill/phrases';
+
+import { CountStrip } from './CountStrip';
+
+export function CountFollowerScreen() {
+  const current = useCurrentSet();
+  const { song, set, page } = current;
+  const count = usePlayback(playback => playback.count);
+  const field = usePageField(current, 'move');
+  const events = page && countEvents(page.move, count);
+  return (
+    <DrillScreen
+      name="CountFollower"
+      title={
+        set.counts > 0 ? `Count ${count} of ${set.counts}` : 'Starting spot'
+      }
+      subtitle={joined(
+        `Set ${set.number}`,
+        events?.text || (events?.leg && paceText(events.leg)),
+      )}
+      fieldActions={{ zoomBy: field.camera.zoomBy, fit: field.onFit }}
+      lead={
+        page && (
+          <CoordinatePanel
+            surface={song.surface}
+            spot={page.move.spots[count]}
+          />
+        )
+      }
+      stage={page ? <FieldStage {...field} /> : <NoPerformer />}
+      details={
+        page && set.counts > 0 && <CountStrip move={page.move} count={count} />
+      }
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { DrillScreen } from '@/components/drill/DrillScreen';
+import { FieldStage, FieldTool } from '@/components/drill/FieldStage';
+import { useAbsenceText } from '@/components/drill/ShowNotices';
+import { Notice } from '@/components/Notice';
+import { useCurrentSet } from '@/hooks/usePlayback';
+import { useWholeField } from '@/hooks/useWholeField';
+import { useShow } from '@/store/ShowContext';
+
+import { PerformerSheet } from './PerformerSheet';
+import { Timeline } from './Timeline';
+
+export function FieldViewScreen() {
+  const { pick } = useShow();
+  const current = useCurrentSet();
+  const absence = useAbsenceText();
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const { field, following, toggleFollowing } = useWholeField(
+    current,
+    performer => {
+      pick?.(performer);
+      setSheetOpen(true);
+    },
+  );
+  const { song, songIndex, page } = current;
+
+  return (
+    <>
+      <DrillScreen
+        name="FieldView"
+        title={song.surface.type === 'indoor' ? 'Floor' : 'Field'}
+        subtitle={song.title}
+        fieldActions={{
+          zoomBy: field.camera.zoomBy,
+          fit: field.onFit,
+          follow: page ? toggleFollowing : undefined,
+        }}
+        lead={!page && <Notice tone="warning" glyph="link" text={absence} />}
+        stage={
+          <FieldStage
+            {...field}
+            tools={
+              page && (
+                <FieldTool
+                  face="Follow"
+                  label="Follow me"
+                  glyph="follow"
+                  on={following}
+                  onPress={toggleFollowing}
+                />
+              )
+            }
+          />
+        }
+        details={<Timeline songIndex={songIndex} />}
+      />
+      {sheetOpen && page && (
+        <PerformerSheet
+          surface={song.surface}
+          page={page}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
