@@ -25,7 +25,7 @@ function generalRefusal({ statusCode = 500 }: FastifyError): Refusal {
 }
 
 export function answerFailure(
-  error: FastifyError,
+  error: FastifyError & { headers?: Record<string, string> },
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
@@ -33,7 +33,10 @@ export function answerFailure(
   if (status >= 500) {
     request.log.error({ req: request, err: error }, error.message);
   }
-  void reply.code(status).send({ message });
+  void reply
+    .code(status)
+    .headers(error.headers ?? {})
+    .send({ message });
 }
 
 export const noContent = (reply: FastifyReply) => reply.code(204).send();
@@ -45,6 +48,8 @@ export function shapeAnswers(app: App): void {
       ? { error: new Refusal(400, error.issues[0].message) }
       : { value: data };
   });
+  // Axios gives this type to a POST with no body. No route takes such a form.
+  app.addContentTypeParser('application/x-www-form-urlencoded', async () => {});
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler((_, reply) =>

@@ -23,7 +23,8 @@ const PYWARE_EXTENSIONS: Record<PywareKind, string> = {
 
 /** What the phone's player takes: the codecs of each container. */
 const PLAYABLE: Partial<Record<string, RegExp>> = {
-  wav: /PCM|IEEE_FLOAT/,
+  // 65534 is the extensible format, in which most 24-bit audio is saved.
+  wav: /^PCM|IEEE_FLOAT|65534/,
   mp3: /Layer 3/,
   flac: /FLAC/,
   ogg: /Vorbis/,

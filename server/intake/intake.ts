@@ -48,7 +48,10 @@ export function startIntake({
         .run({ mediaRoot, task, input }, { signal })
         .catch((error: unknown) => {
           if (signal.aborted) {
-            throw unreadable('Reading it took too long.');
+            // The time includes the wait for a thread, which is all that a photo can have spent it on.
+            throw task === 'preparePhoto'
+              ? new Refusal(503, 'The server is busy. Try again.')
+              : unreadable('Reading it took too long.');
           }
           throw codeOf(error) === 'ERR_WORKER_OUT_OF_MEMORY'
             ? unreadable('Reading it took too much memory.')

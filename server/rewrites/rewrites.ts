@@ -8,12 +8,12 @@ import { findByLabel } from '@core/drill/labels';
 import { filesOf, songIn, type Show } from '@core/show/show';
 
 import { changeEnsemble, drillFileFor, type Actor } from '../access';
-import { claimUpload, withUpload } from '../intake/upload';
+import { claimUpload } from '../intake/upload';
 import { discard, holdUntil } from '../media/looseFiles';
 import { listMembers, nameOf } from '../members/members';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { summarize } from '../shows/editing';
+import { summarize, withFilesFor } from '../shows/editing';
 import { isLatest, saveShow } from '../shows/saveShow';
 import { DAY_MS, fromNow } from '../time';
 
@@ -40,50 +40,42 @@ function brokenLinks(
 }
 
 /** Works out a rewrite and sets it aside, so that what staff approve is exactly what takes effect. */
-export async function previewRewrite(
+export function previewRewrite(
   services: Services,
   request: FastifyRequest,
   { id, songId }: { id: string; songId: string },
 ): Promise<RewritePreview> {
   const { intake, shows } = services;
   const { actor } = request;
-  const { blobPath } = (await shows.open(actor, id)).file;
-
-  return withUpload(
-    services,
-    request,
-    { within: blobPath },
-    async ({ folder, sent }) => {
-      const { files } = await intake.run('sortUpload', sent);
-      const { file, show } = await shows.open(actor, id);
-      const { preview, ...outcome } = await intake.run(
-        'rewriteSong',
-        show,
-        songId,
-        files,
-      );
-      const rewrite = {
-        id: randomUUID(),
-        drillFileId: id,
-        baseRevision: file.revision,
-        folder,
-        outcome,
-        expiresAt: fromNow(PREVIEW_LIFE_MS),
+  return withFilesFor(services, request, id, async (files, folder) => {
+    const { file, show } = await shows.open(actor, id);
+    const { preview, ...outcome } = await intake.run(
+      'rewriteSong',
+      show,
+      songId,
+      files,
+    );
+    const rewrite = {
+      id: randomUUID(),
+      drillFileId: id,
+      baseRevision: file.revision,
+      folder,
+      outcome,
+      expiresAt: fromNow(PREVIEW_LIFE_MS),
+    };
+    return changeEnsemble(services, actor, async tx => {
+      await drillFileFor(tx, actor, { id });
+      await tx.put('rewrites', [rewrite]);
+      await holdUntil(tx, [folder], rewrite.expiresAt);
+      const members = await listMembers(tx, actor);
+      const { source } = songIn(show, songId);
+      return {
+        ...preview,
+        id: rewrite.id,
+        brokenLinks: brokenLinks(members, source.id, show, outcome.show),
       };
-      return changeEnsemble(services, actor, async tx => {
-        await drillFileFor(tx, actor, { blobPath });
-        await tx.put('rewrites', [rewrite]);
-        await holdUntil(tx, [folder], rewrite.expiresAt);
-        const members = await listMembers(tx, actor);
-        const { source } = songIn(show, songId);
-        return {
-          ...preview,
-          id: rewrite.id,
-          brokenLinks: brokenLinks(members, source.id, show, outcome.show),
-        };
-      });
-    },
-  );
+    });
+  });
 }
 
 /** Applying a rewrite again, as after a lost reply, changes nothing. */

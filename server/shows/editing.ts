@@ -4,7 +4,8 @@ import type { AdditionQuery, ShowSummary } from '@core/contract/showEditing';
 import { filesOf, type Show } from '@core/show/show';
 import { summaryOf } from '@core/show/summary';
 
-import { changeEnsemble, drillFileFor, type Actor } from '../access';
+import { changeEnsemble, type Actor } from '../access';
+import type { SortedFile } from '../intake/sortUpload';
 import { claimUpload, withUpload } from '../intake/upload';
 import type { Services } from '../services';
 import type { Transaction } from '../store/store';
@@ -42,31 +43,37 @@ export async function editShow(
   }
 }
 
-export async function addToShow(
+/** Receives and sorts files for a show that exists already. */
+export async function withFilesFor<Result>(
+  services: Services,
+  request: FastifyRequest,
+  id: string,
+  work: (files: SortedFile[], folder: string) => Promise<Result>,
+): Promise<Result> {
+  const { file } = await services.shows.open(request.actor, id);
+  return withUpload(
+    services,
+    request,
+    { within: file.blobPath },
+    async ({ folder, sent }) => {
+      const { files } = await services.intake.run('sortUpload', sent);
+      return work(files, folder);
+    },
+  );
+}
+
+export const addToShow = (
   services: Services,
   request: FastifyRequest,
   id: string,
   query: AdditionQuery,
-): Promise<ShowSummary> {
-  const { intake, media, shows } = services;
-  const { actor } = request;
-  const { blobPath } = (await shows.open(actor, id)).file;
-  return withUpload(
-    services,
-    request,
-    { within: blobPath },
-    async ({ folder, sent }) => {
-      const { files } = await intake.run('sortUpload', sent);
-      return editShow(
-        services,
-        actor,
-        id,
-        show => intake.run('addFiles', show, files, query),
-        async (tx, edited) => {
-          await drillFileFor(tx, actor, { blobPath });
-          await claimUpload(tx, media, folder, filesOf(edited));
-        },
-      );
-    },
+) =>
+  withFilesFor(services, request, id, (files, folder) =>
+    editShow(
+      services,
+      request.actor,
+      id,
+      show => services.intake.run('addFiles', show, files, query),
+      (tx, edited) => claimUpload(tx, services.media, folder, filesOf(edited)),
+    ),
   );
-}
