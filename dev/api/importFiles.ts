@@ -1,6 +1,5 @@
-import { mkdtemp, readFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { Readable } from 'node:stream';
 
 import type { Show, StoredFile } from '@core/show/show';
@@ -10,7 +9,7 @@ import { tasksOn } from '@server/intake/tasks';
 import { diskStorage } from '@server/media/mediaStorage';
 import { refusalFor, type Refusal } from '@server/refusal';
 
-export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'stepoff-'));
+import { temporaryFolder } from './temporaryFolder';
 
 export const fileAt = async (path: string): Promise<ShowFile> => ({
   name: basename(path),
