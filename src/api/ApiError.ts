@@ -10,6 +10,8 @@ export class ApiError extends Error {
     readonly kind: Kind,
     message: string,
     readonly status?: number,
+    /** Whether it was sent again after a timeout, so that an earlier try may have worked. */
+    readonly repeated = false,
   ) {
     super(message);
   }
@@ -32,6 +34,17 @@ export const hasStatus = (error: unknown, ...statuses: number[]): boolean =>
 
 export const isKind = (error: unknown, ...kinds: Kind[]): boolean =>
   error instanceof ApiError && kinds.includes(error.kind);
+
+/** No other call would get through either, and the user is told why in another place. */
+export const isCutOff = (error: unknown): boolean =>
+  isKind(error, 'offline', 'canceled') || hasStatus(error, 401);
+
+/** For `catch`, where it is no failure that the server lacks the thing. */
+export function unlessMissing(error: unknown): undefined {
+  if (!hasStatus(error, 404)) {
+    throw error;
+  }
+}
 
 export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : 'Something went wrong. Try again.';
@@ -57,8 +70,9 @@ export function asApiError(error: unknown): unknown {
       ? "You don't have permission to do that."
       : 'The server had a problem. Try again in a moment.';
   const message = refusalSchema.safeParse(error.response.data).data?.message;
+  const repeated = Boolean(error.config?.['axios-retry']?.retryCount);
   // A connection that drops in the middle of a good answer still has its status.
   return status < 300
     ? new ApiError('offline', OFFLINE_MESSAGE)
-    : new ApiError('answered', message ?? general, status);
+    : new ApiError('answered', message ?? general, status, repeated);
 }

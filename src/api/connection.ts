@@ -44,6 +44,20 @@ export function createConnection({
   return { send, online };
 }
 
+const bearing = ({ token }: Session, request: AxiosRequestConfig) => ({
+  ...request,
+  headers: { ...request.headers, Authorization: `Bearer ${token}` },
+});
+
+const renewed = async (send: Send, { refreshToken }: Session) =>
+  sessionSchema.parse(
+    await send({
+      method: 'POST',
+      url: '/auth/refresh',
+      data: { refreshToken },
+    }),
+  );
+
 /**
  * Sends as one user. A 401 brings one refresh, which concurrent calls share.
  * Only a refresh that the server refuses ends the session.
@@ -52,23 +66,36 @@ export function authorize(
   send: Send,
   first: Session,
   tokens: SecureTokenStore,
-  onExpired: () => void,
+  onExpired: () => unknown,
 ) {
   let session = first;
   let refreshing: Promise<void> | null = null;
-  const closing = new AbortController();
+  let storing = Promise.resolve();
+  let closed = false;
+  const underWay = new Set<AbortController>();
+
+  const sendUntilClosed: Send = async request => {
+    if (closed || request.signal?.aborted) {
+      throw new ApiError('canceled', 'Canceled.');
+    }
+    const call = new AbortController();
+    request.signal?.addEventListener?.('abort', () => call.abort());
+    underWay.add(call);
+    try {
+      return await send({ ...request, signal: call.signal });
+    } finally {
+      underWay.delete(call);
+    }
+  };
 
   async function refresh(): Promise<void> {
     try {
-      const data = { refreshToken: session.refreshToken };
-      const { signal } = closing;
-      session = sessionSchema.parse(
-        await send({ method: 'POST', url: '/auth/refresh', data, signal }),
-      );
-      await tokens.write(session);
+      session = await renewed(sendUntilClosed, session);
+      // If this fails, the stored session still has the refresh token, which never changes.
+      storing = tokens.write(session).catch(() => {});
     } catch (error) {
       if (hasStatus(error, 401)) {
-        onExpired();
+        await onExpired();
       }
       throw error;
     } finally {
@@ -76,19 +103,10 @@ export function authorize(
     }
   }
 
-  const sendWith = ({ token }: Session, request: AxiosRequestConfig) =>
-    closing.signal.aborted
-      ? Promise.reject(new ApiError('canceled', 'You are signed out.'))
-      : send({
-          signal: closing.signal,
-          ...request,
-          headers: { ...request.headers, Authorization: `Bearer ${token}` },
-        });
-
   const sendAuthorized: Send = async request => {
     const used = session;
     try {
-      return await sendWith(used, request);
+      return await sendUntilClosed(bearing(used, request));
     } catch (error) {
       if (!hasStatus(error, 401)) {
         throw error;
@@ -96,20 +114,25 @@ export function authorize(
       if (session === used) {
         await (refreshing ??= refresh());
       }
-      return sendWith(session, request);
+      return sendUntilClosed(bearing(session, request));
     }
   };
 
   return {
     send: sendAuthorized,
-    /** Cancels what is under way, and all that would follow. */
-    close: () => closing.abort(),
-    /** Ends the session on the server. It works after `close` too. */
-    revoke: () =>
-      send({
-        method: 'POST',
-        url: '/auth/logout',
-        headers: { Authorization: `Bearer ${session.token}` },
-      }),
+    /** Cancels what is under way, and all that would follow. Once it resolves, no token is stored any more. */
+    close: () => {
+      closed = true;
+      underWay.forEach(call => call.abort());
+      return storing;
+    },
+    /** Ends the session on the server, even after `close` or with a token that has run out. */
+    revoke: async () =>
+      send(
+        bearing(await renewed(send, session), {
+          method: 'POST',
+          url: '/auth/logout',
+        }),
+      ),
   };
 }

@@ -33,7 +33,7 @@ import {
 } from '@core/contract/showEditing';
 import { syncSchema } from '@core/contract/sync';
 
-import { ApiError } from './ApiError';
+import { ApiError, unlessMissing } from './ApiError';
 import type { Send } from './connection';
 
 export type Upload = {
@@ -54,13 +54,7 @@ const caller =
     url: string,
     more?: AxiosRequestConfig,
   ) => {
-    // Without a body, axios would still name a content type, which the server then cannot read.
-    const bare = more?.data === undefined && {
-      headers: { 'Content-Type': false, ...more?.headers },
-    };
-    const answer = schema.safeParse(
-      await send({ method, url, ...more, ...bare }),
-    );
+    const answer = schema.safeParse(await send({ method, url, ...more }));
     if (!answer.success) {
       throw new ApiError(
         'answered',
@@ -78,7 +72,6 @@ const uploading = (
   data: form,
   params,
   signal,
-
   timeout: 0,
   onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
 });
@@ -98,11 +91,19 @@ export function publicApi(send: Send) {
 export function userApi(send: Send) {
   const call = caller(send);
   const show = (id: string) => `/drill-files/${id}`;
+  const setPassword = (data: PasswordChange) =>
+    call(nothing, 'POST', '/auth/password', { data });
   return {
     sync: (since?: string) =>
       call(syncSchema, 'GET', '/sync', { params: { since } }),
     changePassword: (data: PasswordChange) =>
-      call(nothing, 'POST', '/auth/password', { data }),
+      setPassword(data).catch((error: unknown) => {
+        if (!(error instanceof ApiError && error.repeated)) {
+          throw error;
+        }
+        // If the try that timed out worked, the new password is the current one.
+        return setPassword({ ...data, currentPassword: data.newPassword });
+      }),
     deleteAccount: (data: AccountDeletion) =>
       call(nothing, 'DELETE', '/account', { data }),
 
@@ -115,7 +116,8 @@ export function userApi(send: Send) {
     members: () => call(z.array(memberSchema), 'GET', '/members'),
     changeMember: (id: string, data: MemberChange) =>
       call(memberSchema, 'PATCH', `/members/${id}`, { data }),
-    removeMember: (id: string) => call(nothing, 'DELETE', `/members/${id}`),
+    removeMember: (id: string) =>
+      call(nothing, 'DELETE', `/members/${id}`).catch(unlessMissing),
     issueSignInCode: (id: string) =>
       call(signInCodeSchema, 'POST', `/members/${id}/sign-in-code`),
     cast: () => call(z.array(castEntrySchema), 'GET', '/performers'),
@@ -133,12 +135,11 @@ export function userApi(send: Send) {
     removeSong: (id: string, songId: string) =>
       call(showSummarySchema, 'DELETE', `${show(id)}/songs/${songId}`),
     addFiles: (id: string, query: AdditionQuery, upload: Upload) =>
-      call(
-        showSummarySchema,
-        'POST',
-        `${show(id)}/files`,
-        uploading(upload, query),
-      ),
+      call(showSummarySchema, 'POST', `${show(id)}/files`, {
+        ...uploading(upload, query),
+        // The system has a timeout of its own, and a second try would add the song again.
+        'axios-retry': { retries: 0 },
+      }),
     previewRewrite: (id: string, songId: string, upload: Upload) =>
       call(
         rewritePreviewSchema,
@@ -177,7 +178,6 @@ export function userApi(send: Send) {
     putPhoto: (id: string, data: FormData) =>
       call(nothing, 'PUT', `/photos/${id}`, {
         data,
-
         timeout: TRANSFER_TIMEOUT_MS,
       }),
     putNote: (id: string, data: NoteWrite) =>

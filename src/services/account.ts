@@ -16,7 +16,7 @@ import type {
 } from '@core/contract/accounts';
 
 import type { Device } from './device/device';
-import { lockerOf } from './locker';
+import { lockerOf, sweepLockers } from './locker';
 import { recordsIn, type StorageBackend } from './storage';
 import { openWorkspace, type Workspace } from './workspace';
 
@@ -30,6 +30,8 @@ export type AccountState =
   | { status: 'signedOut'; reason?: string }
   | { status: 'signedIn'; workspace: SignedIn };
 
+type Leaving = { reason?: string; cleanUp?: () => Promise<void> };
+
 const EXPIRED = 'You were signed out. Sign in again: your notes are safe.';
 
 /** Who is signed in on this phone. */
@@ -37,25 +39,30 @@ export function createAccount(
   { tokens, files }: Pick<Device, 'tokens' | 'files'>,
   backend: StorageBackend,
   settings: ConnectionSettings,
+  phoneNow: () => number = Date.now,
 ) {
   const { send, online } = createConnection(settings);
   const entrance = publicApi(send);
   const phone = recordsIn(backend, 'phone', z.string());
   const state = observable<AccountState>({ status: 'starting' });
 
-  async function forgetSession() {
-    await phone.remove(['userId']);
+  /** The token goes first, so that the user is signed out however far the rest gets. */
+  async function leave({ reason, cleanUp }: Leaving) {
     await tokens.clear();
+    try {
+      await phone.remove(['userId']);
+      await cleanUp?.();
+    } finally {
+      state.set({ status: 'signedOut', reason });
+    }
   }
 
   /** Without `knownUserId`, the server is asked whose session this is. */
   async function enter(session: Session, knownUserId: string | null) {
-    const line = authorize(send, session, tokens, () => {
+    const line = authorize(send, session, tokens, async () => {
+      await line.close();
       // The locker stays, so that unsent notes go out after the next sign-in.
-      line.close();
-      void forgetSession().finally(() =>
-        state.set({ status: 'signedOut', reason: EXPIRED }),
-      );
+      await leave({ reason: EXPIRED });
     });
     const api = userApi(line.send);
     let userId = knownUserId;
@@ -63,37 +70,38 @@ export function createAccount(
     if (!userId) {
       first = await api.sync();
       userId = first.user.id;
+      // At no moment is one user's token stored beside another's id.
       await phone.remove(['userId']);
       await tokens.write(session);
       await phone.write({ userId });
     }
     const locker = lockerOf(userId, backend, files);
-    const workspace = await openWorkspace(api, locker, first);
+    const workspace = await openWorkspace(api, locker, phoneNow, first);
 
     async function signOut() {
-      line.close();
+      await line.close();
       // Signing out works offline as well; the server's session then lapses by itself.
       line.revoke().catch(() => {});
-      await workspace.settle();
-      await locker.empty();
-      await forgetSession();
-      state.set({ status: 'signedOut' });
+      await leave({ cleanUp: () => workspace.settle().then(locker.empty) });
     }
     state.set({ status: 'signedIn', workspace: { ...workspace, signOut } });
   }
 
-  /** A sign-up whose answer was lost has made the account, so its own password signs in. */
-  const signUpOnce = (given: SignUp) =>
-    entrance.signUp(given).catch(async (error: unknown) => {
-      const { email, password } = given;
+  /**
+   * A sign-up or a code works once. If its answer was lost, the next try is
+   * refused with `status`, but the password that it set signs in.
+   */
+  const orLogIn =
+    ({ email, password }: Login, status: number) =>
+    async (error: unknown) => {
       const session =
-        hasStatus(error, 409) &&
+        hasStatus(error, status) &&
         (await entrance.logIn({ email, password }).catch(() => null));
       if (!session) {
         throw error;
       }
       return session;
-    });
+    };
 
   return {
     state,
@@ -105,16 +113,21 @@ export function createAccount(
         if (session) {
           await enter(session, await phone.read('userId'));
         } else {
+          await sweepLockers(backend, files);
           state.set({ status: 'signedOut' });
         }
       } catch (error) {
         state.set({ status: 'signedOut', reason: messageOf(error) });
       }
     },
-    signUp: async (given: SignUp) => enter(await signUpOnce(given), null),
+    signUp: async (given: SignUp) =>
+      enter(await entrance.signUp(given).catch(orLogIn(given, 409)), null),
     signIn: async (given: Login) => enter(await entrance.logIn(given), null),
     signInWithCode: async (given: CodeLogin) =>
-      enter(await entrance.logInWithCode(given), null),
+      enter(
+        await entrance.logInWithCode(given).catch(orLogIn(given, 401)),
+        null,
+      ),
   };
 }
 export type Account = ReturnType<typeof createAccount>;

@@ -2,24 +2,33 @@ import { z } from 'zod';
 
 import { hasStatus } from '@/api/ApiError';
 import type { UserApi } from '@/api/routes';
-import { observable } from '@/utils/observable';
+import { observable, sameJson } from '@/utils/observable';
 import { takingTurns } from '@/utils/turns';
+import { LIMITS } from '@core/contract/limits';
 import {
   customViewSchema,
   preferencesSchema,
+  viewWriteSchema,
   type CustomView,
   type Preferences,
 } from '@core/contract/settings';
 import { syncSchema } from '@core/contract/sync';
 import { withoutView, withView } from '@core/contract/viewList';
 
+import { checked } from './checked';
 import type { Locker } from './locker';
 
 const settingsSchema = syncSchema.pick({ views: true, preferences: true });
 export type Settings = z.infer<typeof settingsSchema>;
 
+/** An edit holds only what it changes, so that it undoes nothing that another phone did. */
 const editSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('saveView'), view: customViewSchema }),
+  z.object({ kind: z.literal('addView'), view: customViewSchema }),
+  z.object({
+    kind: z.literal('changeView'),
+    id: z.string(),
+    change: viewWriteSchema.partial(),
+  }),
   z.object({ kind: z.literal('removeView'), id: z.string() }),
   z.object({
     kind: z.literal('preferences'),
@@ -35,13 +44,40 @@ const storedSchema = z.object({
 
 function applied({ views, preferences }: Settings, edit: Edit): Settings {
   switch (edit.kind) {
-    case 'saveView':
+    case 'addView':
       return { preferences, views: withView(views, edit.view) };
+    case 'changeView': {
+      const view = views.find(each => each.id === edit.id);
+      return {
+        preferences,
+        views: view ? withView(views, { ...view, ...edit.change }) : views,
+      };
+    }
     case 'removeView':
       return { preferences, views: withoutView(views, edit.id) };
     case 'preferences':
       return { views, preferences: { ...preferences, ...edit.change } };
   }
+}
+
+function editThatSaves(view: CustomView, views: CustomView[]): Edit {
+  const before = views.find(each => each.id === view.id);
+  if (before) {
+    const changed = Object.entries(view).filter(
+      ([key, value]) => value !== before[key as keyof CustomView],
+    );
+    return {
+      kind: 'changeView',
+      id: view.id,
+      change: Object.fromEntries(changed),
+    };
+  }
+  if (views.length >= LIMITS.viewsPerUser) {
+    throw new Error(
+      `You can keep up to ${LIMITS.viewsPerUser} views. Delete one first.`,
+    );
+  }
+  return { kind: 'addView', view };
 }
 
 /** Views and preferences: the server's last word, with this phone's unsent edits laid over it. */
@@ -56,57 +92,65 @@ export async function openSettings(
     synced: settingsSchema.parse(first),
     unsent: [],
   };
-  const current = observable(stored.unsent.reduce(applied, stored.synced));
+  const latest = () => stored.unsent.reduce(applied, stored.synced);
+  const current = observable(latest(), sameJson);
   const inTurn = takingTurns();
 
   function store(next: typeof stored): Promise<void> {
     stored = next;
-    const settings = stored.unsent.reduce(applied, stored.synced);
-    // Each sync brings equal objects, which must not redraw a field that is playing.
-    if (JSON.stringify(settings) !== JSON.stringify(current.get())) {
-      current.set(settings);
-    }
+    current.set(latest());
     return inTurn(() => records.write({ all: stored }));
   }
 
-  const edit = (next: Edit) =>
-    store({ ...stored, unsent: [...stored.unsent, next] }).then(onChange);
+  async function edit(next: Edit) {
+    const unsent = [...stored.unsent, checked(editSchema, next)];
+    await store({ ...stored, unsent }).finally(onChange);
+  }
 
-  function send(next: Edit): Promise<void> {
-    if (next.kind === 'saveView') {
-      const { id, ...view } = next.view;
-      return api.putView(id, view);
+  async function send(next: Edit): Promise<void> {
+    const { views, preferences } = applied(stored.synced, next);
+    if (next.kind === 'preferences') {
+      return api.putPreferences(preferences);
     }
-    return next.kind === 'removeView'
-      ? api.deleteView(next.id)
-      : api.putPreferences(applied(stored.synced, next).preferences);
+    if (next.kind === 'removeView') {
+      return api.deleteView(next.id);
+    }
+    const id = next.kind === 'addView' ? next.view.id : next.id;
+    const view = views.find(each => each.id === id);
+    return view && api.putView(id, viewWriteSchema.parse(view));
+  }
+
+  /** Edits build on each other, so only one that can never be taken, such as an eleventh view, is passed over. */
+  async function push(): Promise<void> {
+    const refusals: unknown[] = [];
+    while (stored.unsent.length > 0) {
+      const [next] = stored.unsent;
+      let { synced } = stored;
+      try {
+        await send(next);
+        synced = applied(synced, next);
+      } catch (error) {
+        if (!hasStatus(error, 400, 409)) {
+          throw error;
+        }
+        refusals.push(error);
+      }
+      await store({ synced, unsent: stored.unsent.slice(1) });
+    }
+    if (refusals.length > 0) {
+      throw refusals[0];
+    }
   }
 
   return {
     current,
-    saveView: (view: CustomView) => edit({ kind: 'saveView', view }),
+    saveView: async (view: CustomView) =>
+      edit(editThatSaves(view, current.get().views)),
     removeView: (id: string) => edit({ kind: 'removeView', id }),
     changePreferences: (change: Partial<Preferences>) =>
       edit({ kind: 'preferences', change }),
     merge: ({ views, preferences }: Settings) =>
       store({ ...stored, synced: { views, preferences } }),
-    push: async () => {
-      while (stored.unsent.length > 0) {
-        const [next] = stored.unsent;
-        try {
-          await send(next);
-        } catch (error) {
-          // An edit that can never be taken, such as an eleventh view, must not block the rest.
-          if (hasStatus(error, 400, 409)) {
-            await store({ ...stored, unsent: stored.unsent.slice(1) });
-          }
-          throw error;
-        }
-        await store({
-          synced: applied(stored.synced, next),
-          unsent: stored.unsent.slice(1),
-        });
-      }
-    },
+    push,
   };
 }

@@ -1,6 +1,8 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import { StorageFullError } from './device/device';
+
 export type StorageBackend = Pick<
   AsyncStorage,
   'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'
@@ -26,6 +28,11 @@ function decode<Value>(
   }
 }
 
+/** AsyncStorage passes on SQLite's own words. */
+function inPlainWords(error: unknown): never {
+  throw String(error).includes('disk is full') ? new StorageFullError() : error;
+}
+
 /** Records of one kind, by id, under a prefix. Nothing else touches AsyncStorage. */
 export function recordsIn<Value>(
   backend: StorageBackend,
@@ -33,28 +40,42 @@ export function recordsIn<Value>(
   schema: z.ZodType<Value>,
 ) {
   const keyOf = (id: string) => `${prefix}/${id}`;
-  const allKeys = async () =>
-    (await backend.getAllKeys()).filter(key => key.startsWith(keyOf('')));
+  const allIds = async () =>
+    (await backend.getAllKeys())
+      .filter(key => key.startsWith(keyOf('')))
+      .map(key => key.slice(keyOf('').length));
+
+  async function remove(ids: string[]) {
+    if (ids.length > 0) {
+      await backend.removeMany(ids.map(keyOf));
+    }
+  }
+
   return {
+    allIds,
     read: async (id: string) =>
       decode((await backend.getMany([keyOf(id)]))[keyOf(id)], schema),
     readAll: async () => {
-      const texts = Object.values(await backend.getMany(await allKeys()));
-      const values = texts
+      const keys = (await allIds()).map(keyOf);
+      const values = Object.values(await backend.getMany(keys))
         .map(text => decode(text, schema))
         .filter(value => value !== null);
-      return { values, damaged: values.length < texts.length };
+      return { values, damaged: values.length < keys.length };
     },
-    write: (records: Record<string, Value>) =>
-      backend.setMany(
-        Object.fromEntries(
-          Object.entries(records).map(([id, value]) => [
+    write: async (records: Record<string, Value>) => {
+      const texts = Object.entries(records).map(
+        ([id, value]) =>
+          [
             keyOf(id),
             JSON.stringify({ version: STORAGE_VERSION, value }),
-          ]),
-        ),
-      ),
-    remove: (ids: string[]) => backend.removeMany(ids.map(keyOf)),
-    removeAll: async () => backend.removeMany(await allKeys()),
+          ] as const,
+      );
+      if (texts.length > 0) {
+        await backend.setMany(Object.fromEntries(texts)).catch(inPlainWords);
+      }
+    },
+    remove,
+    keepOnly: async (ids: string[]) =>
+      remove((await allIds()).filter(id => !ids.includes(id))),
   };
 }

@@ -1,33 +1,35 @@
 import { z } from 'zod';
 
-import { hasStatus, isKind, messageOf } from '@/api/ApiError';
+import { isCutOff, messageOf } from '@/api/ApiError';
 import type { UserApi } from '@/api/routes';
-import { observable } from '@/utils/observable';
+import { observable, sameJson } from '@/utils/observable';
 import { coalesced } from '@/utils/turns';
+import { can } from '@core/contract/members';
 import { syncSchema, type SyncAnswer } from '@core/contract/sync';
 
 import { bookmarkSchema } from './drill/bookmarks';
 import { shareOf } from './drill/copy';
 import { openDrillCache } from './drill/drillCache';
 import type { Locker } from './locker';
+import { clocksSchema } from './notes/dating';
 import { openNotebook } from './notes/notebook';
-import { mergeNotes, pullPhotos, pushNotes } from './notes/noteSync';
+import { mergeNotes, pullPhotos } from './notes/pull';
+import { pushNotes } from './notes/push';
 import { openSettings } from './settings';
+import { tryEach } from './tryEach';
 
 /** Who the user is and what their ensemble has, as of the last sync. */
-const standingSchema = syncSchema
-  .omit({ notes: true, deletedNoteIds: true, serverTime: true })
-  .extend({ cursor: z.string().optional(), serverAheadMs: z.number() });
+const standingSchema = syncSchema.omit({
+  cursor: true,
+  serverTime: true,
+  notes: true,
+  deletedNoteIds: true,
+});
 export type Standing = z.infer<typeof standingSchema>;
 
-const standingOf = ({
-  notes,
-  deletedNoteIds,
-  serverTime,
-  ...standing
-}: SyncAnswer): Standing => ({
-  ...standing,
-  serverAheadMs: Date.parse(serverTime) - Date.now(),
+const lastSyncSchema = z.object({
+  standing: standingSchema,
+  clocks: clocksSchema,
 });
 
 /**
@@ -37,66 +39,60 @@ const standingOf = ({
 export async function openWorkspace(
   api: UserApi,
   locker: Locker,
+  phoneNow: () => number,
   first?: SyncAnswer,
 ) {
-  const records = locker.records('standing', standingSchema);
+  const lastSyncOf = (answer: SyncAnswer) => ({
+    standing: standingSchema.parse(answer),
+    clocks: { serverMs: Date.parse(answer.serverTime), phoneMs: phoneNow() },
+  });
+  const records = locker.records('sync', lastSyncSchema);
   const stored = first ? null : await records.read('last');
-  const standing = observable<Standing>(
-    stored ?? { ...standingOf(first ?? (await api.sync())), cursor: undefined },
-  );
+  let last = stored ?? lastSyncOf(first ?? (await api.sync()));
   if (!stored) {
-    await records.write({ last: standing.get() });
+    await records.write({ last });
   }
+  const standing = observable(last.standing, sameJson);
   /** Why the last sync failed, unless the phone was just offline. */
   const syncProblem = observable<string | null>(null);
+  const report = (error: unknown) =>
+    syncProblem.set(isCutOff(error) ? null : messageOf(error));
 
-  const [drill, notes, settings] = await Promise.all([
-    openDrillCache(api, locker, () => ({
-      drillFiles: standing.get().drillFiles,
-      share: shareOf(standing.get().member),
-    })),
-    openNotebook(
-      locker,
-      () => Date.now() + standing.get().serverAheadMs,
-      syncSoon,
-    ),
-    openSettings(api, locker, standing.get(), syncSoon),
-  ]);
-  if (notes.damaged) {
-    standing.set({ ...standing.get(), cursor: undefined });
-  }
-
-  async function pull() {
-    const { cursor, member } = standing.get();
-    let answer = await api.sync(cursor);
-    if (cursor && answer.member?.id !== member?.id) {
-      answer = await api.sync();
-    }
-    const next = standingOf(answer);
-    await mergeNotes(notes, answer);
-    await settings.merge(answer);
-    // The cursor moves only once what it covers is stored.
-    await records.write({ last: next });
-    standing.set(next);
-    drill
-      .refresh()
-      .catch((error: unknown) => syncProblem.set(messageOf(error)));
-  }
+  const bookmarks = locker.records('bookmarks', bookmarkSchema);
+  const notes = await openNotebook(
+    locker,
+    () => ({ phoneMs: phoneNow(), lastSync: last.clocks }),
+    syncSoon,
+  );
+  const settings = await openSettings(api, locker, last.standing, syncSoon);
+  const drill = await openDrillCache(api, locker, {
+    drillFiles: () => standing.get().drillFiles,
+    share: () => shareOf(standing.get().member),
+    shareOnServer: async () => shareOf((await api.sync(notes.cursor())).member),
+  });
 
   const sync = coalesced(async () => {
-    await pull();
-    await pushNotes(api, locker.files, notes);
-    await settings.push();
-    await pullPhotos(api, notes);
+    const answer = await api.sync(notes.cursor());
+    last = lastSyncOf(answer);
+    standing.set(last.standing);
+    const noteSteps = [
+      () => mergeNotes(notes, answer, last.clocks),
+      () => pushNotes(api, locker.files, notes),
+      () => pullPhotos(api, notes),
+    ];
+    await tryEach([
+      () => records.write({ last }),
+      async () => void drill.refresh().catch(report),
+      () => bookmarks.keepOnly(answer.drillFiles.map(file => file.id)),
+      () => settings.merge(answer),
+      settings.push,
+      ...(can(answer.member?.role, 'readDrill') ? noteSteps : []),
+    ]);
     syncProblem.set(null);
   });
 
   function syncSoon(): void {
-    sync().catch((error: unknown) => {
-      const shownElsewhere =
-        isKind(error, 'offline', 'canceled') || hasStatus(error, 401);
-      syncProblem.set(shownElsewhere ? null : messageOf(error));
-    });
+    sync().catch(report);
   }
 
   return {
@@ -106,7 +102,7 @@ export async function openWorkspace(
     drill,
     notes,
     settings,
-    bookmarks: locker.records('bookmarks', bookmarkSchema),
+    bookmarks,
     /** Rejects with the reason if it fails. Downloads go on after it. */
     sync,
     syncSoon,
@@ -125,7 +121,7 @@ export async function openWorkspace(
     /** Waits for whatever is being written, once the connection has been closed. */
     settle: () =>
       Promise.allSettled([sync()]).then(() =>
-        Promise.allSettled([drill.refresh()]),
+        Promise.allSettled([drill.refresh(), notes.settle()]),
       ),
   };
 }

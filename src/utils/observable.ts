@@ -3,15 +3,24 @@ export type Observable<Value> = {
   subscribe: (listener: () => void) => () => void;
 };
 
+/** For what each sync brings anew, which must not redraw a field that is playing. */
+export const sameJson = (a: unknown, b: unknown): boolean =>
+  JSON.stringify(a) === JSON.stringify(b);
+
 /** A value that a service owns and screens watch. */
-export function observable<Value>(initial: Value) {
+export function observable<Value>(
+  initial: Value,
+  isSame: (a: unknown, b: unknown) => boolean = Object.is,
+) {
   let value = initial;
   const listeners = new Set<() => void>();
   return {
     get: () => value,
     set: (next: Value) => {
-      value = next;
-      listeners.forEach(listener => listener());
+      if (!isSame(value, next)) {
+        value = next;
+        listeners.forEach(listener => listener());
+      }
     },
     subscribe: (listener: () => void) => {
       listeners.add(listener);

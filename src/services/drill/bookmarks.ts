@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { dotOfSet } from '@core/drill/places';
 import type { Place, Song } from '@core/drill/show';
 
 /** Where somebody left off in a show. It names the set by id, so that it outlasts a rewrite. */
@@ -28,15 +29,11 @@ export function bookmarkOf(
 /** The bookmarked place, or the show's first set if there is none or it is gone. */
 export function placeOf(songs: Song[], bookmark: Bookmark | null): Place {
   const isMarked = (set: { id: string }) => set.id === bookmark?.setId;
-  const songIndex = Math.max(
-    0,
-    songs.findIndex(song => song.sets.some(isMarked)),
-  );
-  const setIndex = Math.max(0, songs[songIndex].sets.findIndex(isMarked));
-  const { counts } = songs[songIndex].sets[setIndex];
-  return {
-    songIndex,
-    setIndex,
-    count: Math.min(counts, bookmark?.count ?? counts),
-  };
+  const songIndex = songs.findIndex(song => song.sets.some(isMarked));
+  if (songIndex < 0) {
+    return dotOfSet(songs, 0, 0);
+  }
+  const setIndex = songs[songIndex].sets.findIndex(isMarked);
+  const dot = dotOfSet(songs, songIndex, setIndex);
+  return { ...dot, count: Math.min(dot.count, bookmark?.count ?? dot.count) };
 }

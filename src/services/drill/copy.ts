@@ -40,7 +40,7 @@ export const shareOf = (member: Member | null): string =>
     ? EVERYBODY
     : `only ${member?.performerLabel ?? ''}`;
 
-export type DrillPart = 'parsed' | 'backdrop';
+type DrillPart = 'parsed' | 'backdrop';
 
 export const partsOf = (share: string): DrillPart[] =>
   share === EVERYBODY ? ['parsed'] : ['parsed', 'backdrop'];
@@ -48,8 +48,27 @@ export const partsOf = (share: string): DrillPart[] =>
 export const folderOf = (locker: Locker, showId: string): string =>
   locker.folder(`drill/${showId}`);
 
-export const partName = (copy: Copy, part: DrillPart): string =>
-  `${part}-${copy.stamp}.json`;
+/** In the order of `partsOf`. */
+export const partNames = (copy: Copy): string[] =>
+  partsOf(copy.share).map(part => `${part}-${copy.stamp}.json`);
+
+/** A copy as far as its files bear it out. A restored backup has the records without the files. */
+export async function asFound(
+  locker: Locker,
+  copy: Copy,
+): Promise<Copy | null> {
+  const sizeOf = (name: string) =>
+    locker.files.sizeOf(`${folderOf(locker, copy.id)}/${name}`);
+  const partSizes = await Promise.all(partNames(copy).map(sizeOf));
+  const mediaFound = await Promise.all(
+    copy.media.map(
+      async file => (await sizeOf(fileNameOf(file.path))) === file.sizeBytes,
+    ),
+  );
+  return partSizes.every(Boolean)
+    ? { ...copy, whole: mediaFound.every(Boolean) }
+    : null;
+}
 
 /** Reads the texts of `partsOf`. It throws on a damaged one, and gives null if they are not both of this revision. */
 export function readDrill(
@@ -87,9 +106,7 @@ export async function openCopy(
   const { files } = locker;
   const folder = folderOf(locker, copy.id);
   const reading = Promise.all(
-    partsOf(copy.share).map(part =>
-      files.readText(`${folder}/${partName(copy, part)}`),
-    ),
+    partNames(copy).map(name => files.readText(`${folder}/${name}`)),
   )
     .then(texts => readDrill(texts, copy.revision))
     .catch(() => null);

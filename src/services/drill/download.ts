@@ -11,6 +11,10 @@ type Download = {
   onProgress: (bytes: number) => void;
 };
 
+export const DAMAGED_MESSAGE = 'The download came out damaged. Try again.';
+
+export const partialOf = (name: string): string => `${name}.part`;
+
 /** Fetches a file in ranges, from where it last stopped. It gets its name only once it is whole. */
 export async function download(
   api: UserApi,
@@ -20,7 +24,7 @@ export async function download(
   if ((await files.sizeOf(to)) === sizeBytes) {
     return;
   }
-  const partial = `${to}.part`;
+  const partial = partialOf(to);
   let first = (await files.sizeOf(partial)) ?? 0;
   while (first !== sizeBytes) {
     onProgress(first);
@@ -29,7 +33,7 @@ export async function download(
       first < sizeBytes ? await api.fileBytes(path, { first, last }) : null;
     if (bytes?.length !== last - first + 1) {
       await files.remove(partial);
-      throw new Error('The download came out damaged. Try again.');
+      throw new Error(DAMAGED_MESSAGE);
     }
     await files.appendBytes(partial, bytes);
     first = last + 1;

@@ -6,11 +6,15 @@ import { takingTurns } from '@/utils/turns';
 import {
   noteSchema,
   noteWriteSchema,
-  photoPath,
+  type Note,
   type NoteWrite,
 } from '@core/contract/notes';
 
-import { fileNameOf, type Locker } from '../locker';
+import { checked } from '../checked';
+import type { Locker } from '../locker';
+
+import { openAlbum } from './album';
+import { datingSchema, likelyDate, type Dating } from './dating';
 
 const entrySchema = z.object({
   note: noteSchema,
@@ -20,8 +24,19 @@ const entrySchema = z.object({
   problem: z.string().nullable(),
   /** The photos that the server is known to hold. */
   sentPhotos: z.array(z.string()),
+  /** Kept from an edit until the next sync confirms its date. */
+  dating: datingSchema.nullable(),
 });
 export type NoteEntry = z.infer<typeof entrySchema>;
+
+/** A note that the phone and the server agree on. */
+export const settledEntry = (note: Note): NoteEntry => ({
+  note,
+  unsent: null,
+  problem: null,
+  sentPhotos: note.photos,
+  dating: null,
+});
 
 /** A photo that a note already has, or one just picked. */
 export type DraftPhoto = { path: string } | { uri: string };
@@ -36,84 +51,73 @@ export type EntryChanges = Map<string, NoteEntry | null>;
 /** The user's notes as the phone holds them. A save is on disk before it shows, or is sent. */
 export async function openNotebook(
   locker: Locker,
-  serverNow: () => number,
+  readClocks: () => Pick<Dating, 'phoneMs' | 'lastSync'>,
   onChange: () => void,
 ) {
   const records = locker.records('notes', entrySchema);
+  const cursors = locker.records('cursors', z.string());
   const stored = await records.readAll();
+  // With no cursor the server sends every note, which mends those that are damaged.
+  let cursor = stored.damaged ? null : await cursors.read('notes');
   const entries = observable(stored.values);
-  const photoUris = observable<Record<string, string | undefined>>({});
-  const photoFolder = locker.folder('photos');
-  const photoFile = (path: string) => `${photoFolder}/${fileNameOf(path)}`;
   const entryOf = (id?: string) =>
     entries.get().find(entry => entry.note.id === id);
+  const photoPaths = () => entries.get().flatMap(entry => entry.note.photos);
+  const album = await openAlbum(locker, photoPaths());
   const inTurn = takingTurns();
 
-  /** Drops photos that no note has, and finds the rest. */
-  async function indexPhotos() {
-    const paths = entries.get().flatMap(entry => entry.note.photos);
-    await locker.keepOnly(photoFolder, paths.map(fileNameOf));
-    const held = await locker.files.list(photoFolder);
-    const uris = paths
-      .filter(path => held.includes(fileNameOf(path)))
-      .map(
-        async path =>
-          [
-            path,
-            photoUris.get()[path] ??
-              (await locker.files.uriOf(photoFile(path))),
-          ] as const,
-      );
-    photoUris.set(Object.fromEntries(await Promise.all(uris)));
+  /** A photo that cannot be removed now is removed the next time, and fails no save. */
+  const sweepPhotos = () => album.keepOnly(photoPaths()).catch(() => {});
+
+  async function store(changes: EntryChanges) {
+    const kept = [...changes.values()].filter(entry => entry !== null);
+    await records.write(
+      Object.fromEntries(kept.map(entry => [entry.note.id, entry])),
+    );
+    await records.remove([...changes.keys()].filter(id => !changes.get(id)));
+    if (changes.size > 0) {
+      entries.set([
+        ...entries.get().filter(entry => !changes.has(entry.note.id)),
+        ...kept,
+      ]);
+    }
   }
 
   /** Every write goes through here, one at a time, so that none is decided on stale notes. */
   const change = (decide: () => EntryChanges | Promise<EntryChanges>) =>
     inTurn(async () => {
-      const changes = await decide();
-      if (changes.size === 0) {
-        return;
+      try {
+        await store(await decide());
+      } finally {
+        await sweepPhotos();
       }
-      const kept = [...changes.values()].filter(entry => entry !== null);
-      await records.write(
-        Object.fromEntries(kept.map(entry => [entry.note.id, entry])),
-      );
-      await records.remove([...changes.keys()].filter(id => !changes.get(id)));
-      entries.set([
-        ...entries.get().filter(entry => !changes.has(entry.note.id)),
-        ...kept,
-      ]);
-      await indexPhotos();
     });
-
-  async function keepPhoto(photo: DraftPhoto): Promise<string> {
-    if ('path' in photo) {
-      return photo.path;
-    }
-    const path = photoPath(locker.userId, newId());
-    await locker.files.copyIn(photo.uri, photoFile(path));
-    return path;
-  }
 
   async function entryFor(draft: NoteDraft): Promise<NoteEntry> {
     // A note that another phone deleted during the edit is saved as a new one.
     const before = entryOf(draft.id);
-    const present = draft.photos.filter(
-      photo => 'uri' in photo || before?.note.photos.includes(photo.path),
-    );
-    // An edit is always later than what it edits, whatever the clocks say.
-    const afterLast = before ? Date.parse(before.note.updatedAt) + 1 : 0;
-    const written = noteWriteSchema.safeParse({
-      ...draft,
-      photos: await Promise.all(present.map(keepPhoto)),
-      updatedAt: new Date(Math.max(serverNow(), afterLast)).toISOString(),
-    });
-    if (!written.success) {
-      throw new Error(written.error.issues[0].message);
+    const photos = [];
+    for (const photo of draft.photos) {
+      if ('uri' in photo) {
+        photos.push(await album.addPicked(photo.uri));
+      } else if (before?.note.photos.includes(photo.path)) {
+        photos.push(photo.path);
+      }
     }
+    const clocks = readClocks();
+    const afterLastMs = before ? Date.parse(before.note.updatedAt) + 1 : 0;
+    const notBeforeMs = Math.max(clocks.lastSync.serverMs, afterLastMs);
+    const dating = { ...clocks, notBeforeMs };
+    const written = checked(noteWriteSchema, {
+      ...draft,
+      // A rewrite may have moved the note during the edit.
+      setId: before?.note.setId ?? draft.setId,
+      photos,
+      updatedAt: likelyDate(dating),
+    });
     return {
       note: {
-        ...written.data,
+        ...written,
         id: before?.note.id ?? newId(),
         userId: locker.userId,
         movedFromSet: before?.note.movedFromSet ?? null,
@@ -121,16 +125,23 @@ export async function openNotebook(
       unsent: 'save',
       problem: null,
       sentPhotos: before?.sentPhotos ?? [],
+      dating,
     };
   }
 
-  await indexPhotos();
+  await sweepPhotos();
   return {
     entries,
     /** Where each photo that is on this phone can be shown from, by its path. */
-    photoUris,
-    /** Whether a stored note could not be read, so that the server should send them all again. */
-    damaged: stored.damaged,
+    photoUris: album.uris,
+    /** How far the server's changes have been taken in. */
+    cursor: () => cursor ?? undefined,
+    moveCursor: async (next: string) => {
+      if (next !== cursor) {
+        await cursors.write({ notes: next });
+        cursor = next;
+      }
+    },
     entryOf,
     change,
     save: (draft: NoteDraft) =>
@@ -147,13 +158,9 @@ export async function openNotebook(
       }).then(onChange),
     /** Stores a photo that was added on another phone. */
     storePhoto: (path: string, bytes: Uint8Array) =>
-      inTurn(async () => {
-        const partial = `${photoFile(path)}.part`;
-        await locker.files.remove(partial);
-        await locker.files.appendBytes(partial, bytes);
-        await locker.files.move(partial, photoFile(path));
-        await indexPhotos();
-      }),
+      inTurn(() => album.addFetched(path, bytes)),
+    /** Waits for whatever is being written. */
+    settle: () => inTurn(async () => {}),
   };
 }
 export type Notebook = Awaited<ReturnType<typeof openNotebook>>;
