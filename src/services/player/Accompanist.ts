@@ -1,6 +1,7 @@
 import type { MusicPlayer, OpenMusic } from '../device/device';
 
 import type { Clock } from './clock';
+import { MusicClock } from './MusicClock';
 
 export type AccompanistEvents = {
   /** The best estimate of where the music is at this moment. */
@@ -14,9 +15,8 @@ export type AccompanistEvents = {
 const START_WITHIN_MS = 5000;
 /** A report further ahead than this, just after a start, is left over from before the seek. */
 const STALE_BEYOND_MS = 150;
-const REPORTS_KEPT = 4;
 
-/** Plays one song's music and says where it is, from reports that come seldom and sometimes late. */
+/** Plays one song's music on cue, and says where it is or that it has fallen silent. */
 export class Accompanist {
   private readonly music: OpenMusic;
   private phase: 'idle' | 'starting' | 'heard' = 'idle';
@@ -26,8 +26,7 @@ export class Accompanist {
   private cued = false;
   private speed = 1;
   private startedAtMs = 0;
-  /** For each recent report, where the music would have been when the clock read 0. */
-  private origins: number[] = [];
+  private musicClock = new MusicClock(1);
   private stopWaiting = () => {};
 
   constructor(
@@ -68,7 +67,7 @@ export class Accompanist {
     this.stopWaiting();
     this.phase = 'starting';
     this.speed = speed;
-    this.origins = [];
+    this.musicClock = new MusicClock(speed);
     if (this.broken || (this.durationMs !== null && !this.cued)) {
       this.fallSilent();
       return;
@@ -83,7 +82,7 @@ export class Accompanist {
 
   setSpeed(speed: number): void {
     this.speed = speed;
-    this.origins = [];
+    this.musicClock.setSpeed(speed, this.clock.now());
     if (this.phase !== 'idle' && this.cued) {
       this.music.setSpeed(speed);
     }
@@ -116,11 +115,7 @@ export class Accompanist {
       }
     }
     if (this.phase === 'heard') {
-      // A report can come late but never early, so the one furthest ahead is the truest.
-      this.origins = [...this.origins, positionMs - nowMs * this.speed].slice(
-        -REPORTS_KEPT,
-      );
-      this.events.onHeard(Math.max(...this.origins) + nowMs * this.speed);
+      this.events.onHeard(this.musicClock.hear(positionMs, nowMs));
     }
   }
 

@@ -1,4 +1,5 @@
 import { observable } from '@/utils/observable';
+import { clamp } from '@core/drill/geometry';
 import { runsOn } from '@core/drill/page';
 import { dotOfSet } from '@core/drill/places';
 import type { Place } from '@core/drill/show';
@@ -15,11 +16,9 @@ import type { OpenShow } from '../drill/copy';
 
 import { Accompanist } from './Accompanist';
 import { runningTime, shownTime, type Clock, type Motion } from './clock';
+import { isOutside, playable, startingPlace, type Loop } from './passage';
 
 export const SPEEDS = [1, 0.75, 0.5];
-
-/** A range of the current song's sets, by index. */
-export type Loop = { firstSet: number; lastSet: number };
 
 export type Playback = Place & {
   /** Null while paused. */
@@ -78,11 +77,9 @@ export class Player {
   /** Goes to a place, and plays on from there if it was playing. */
   seek({ songIndex, setIndex, count }: Place): void {
     const before = this.state.get();
-    const loop = songIndex === before.songIndex ? before.loop : null;
     const leavesLoop =
-      before.motion &&
-      loop &&
-      (setIndex < loop.firstSet || setIndex > loop.lastSet);
+      songIndex !== before.songIndex ||
+      (before.motion && isOutside(before.loop, setIndex));
     this.halt();
     this.resumes = false;
     this.update({
@@ -90,7 +87,7 @@ export class Player {
       setIndex,
       count,
       motion: null,
-      loop: leavesLoop ? null : loop,
+      loop: leavesLoop ? null : before.loop,
     });
     if (before.motion) {
       this.play();
@@ -124,8 +121,11 @@ export class Player {
   }
 
   pause(): void {
-    if (this.state.get().motion) {
+    const { motion } = this.state.get();
+    this.playsAfterScrub = false;
+    if (motion) {
       this.halt();
+      this.land(motion);
       this.resumes = true;
       this.update({ motion: null });
       this.cueSoon();
@@ -134,17 +134,18 @@ export class Player {
 
   /** Follows a finger along the current song. Playing stops for it, and goes on once it is `released`. */
   scrub(songCount: number, released: boolean): void {
-    const { motion, songIndex } = this.state.get();
-    this.playsAfterScrub ||= motion !== null;
+    const { motion, songIndex, loop } = this.state.get();
+    const { setCounts, landingsMs } = this.timelines[songIndex];
+    const lastCount = landingsMs.length - 1;
+    const reached = clamp(Math.round(songCount), 0, lastCount);
+    const place = locate(setCounts, reached);
+    const wasPlaying = this.playsAfterScrub || motion !== null;
     this.halt();
-    this.resumes = this.playsAfterScrub;
-    const place = locate(
-      this.timelines[songIndex].setCounts,
-      Math.round(songCount),
-    );
+    this.resumes = wasPlaying;
+    this.playsAfterScrub = wasPlaying && !released;
     this.update({ ...place, motion: null, scrubbing: !released });
-    if (released && this.playsAfterScrub) {
-      this.playsAfterScrub = false;
+    if (released && wasPlaying && reached < lastCount) {
+      this.update({ loop: isOutside(loop, place.setIndex) ? null : loop });
       this.play();
     } else if (released) {
       this.cueSoon();
@@ -157,11 +158,13 @@ export class Player {
     this.rebase({ speed });
   }
 
-  setLoop(loop: Loop | null): void {
+  setLoop(chosen: Loop | null): void {
+    const { songs } = this.parts.show;
     const { songIndex, setIndex } = this.state.get();
+    const loop = chosen && playable(songs[songIndex].sets, chosen);
     this.update({ loop });
-    if (loop && (setIndex < loop.firstSet || setIndex > loop.lastSet)) {
-      this.seek(dotOfSet(this.parts.show.songs, songIndex, loop.firstSet));
+    if (loop && isOutside(loop, setIndex)) {
+      this.seek(dotOfSet(songs, songIndex, loop.firstSet));
     }
   }
 
@@ -189,15 +192,9 @@ export class Player {
   }
 
   private startingPlace(): Place {
-    const { songIndex, setIndex, count, loop } = this.state.get();
-    const { sets } = this.parts.show.songs[songIndex];
-    const onDot = count === sets[setIndex].counts;
-    const movesOn =
-      onDot && (this.resumes || count === 0) && setIndex + 1 < sets.length;
-    const start = movesOn ? setIndex + 1 : setIndex;
-    return loop && (start < loop.firstSet || start > loop.lastSet)
-      ? { songIndex, setIndex: loop.firstSet, count: 0 }
-      : { songIndex, setIndex: start, count: onDot ? 0 : count };
+    const now = this.state.get();
+    const { sets } = this.parts.show.songs[now.songIndex];
+    return startingPlace(sets, now, now.loop, this.resumes);
   }
 
   /** Readies the music for Play, and gives where it will come in. Null if there is no count to play. */
@@ -253,62 +250,72 @@ export class Player {
     }
   }
 
+  /** The song count on which the loop or the song ends. */
+  private lastCount(): number {
+    const { songIndex, loop } = this.state.get();
+    const { setCounts } = this.timelines[songIndex];
+    return setCounts[loop?.lastSet ?? setCounts.length - 1];
+  }
+
+  /** Moves the place up to the song count that has landed by now, and gives that count. */
+  private land(motion: Motion): number {
+    const { setCounts, landingsMs } =
+      this.timelines[this.state.get().songIndex];
+    const timeMs = shownTime(motion, this.parts.clock.now());
+    const landed = Math.min(
+      this.lastCount(),
+      Math.floor(songCountAt(landingsMs, timeMs)),
+    );
+    // A correction from the music never takes a count back.
+    if (landed > this.songCountOf(this.state.get())) {
+      this.update(locate(setCounts, landed));
+    }
+    return landed;
+  }
+
   /** Does what is due by now, and sleeps until the next thing is. */
   private tick(): void {
-    const { clock } = this.parts;
+    const { clock, show } = this.parts;
     const { motion, songIndex, loop } = this.state.get();
     this.callOff();
     if (!motion) {
       return;
     }
-    const { setCounts, landingsMs } = this.timelines[songIndex];
-    const lastCount = setCounts[loop?.lastSet ?? setCounts.length - 1];
+    const { landingsMs } = this.timelines[songIndex];
     const timeMs = runningTime(motion, clock.now());
-    const landed = Math.min(
-      lastCount,
-      Math.floor(songCountAt(landingsMs, shownTime(motion, clock.now()))),
-    );
-    const runsOnAtMs = loop ? null : this.nextPartStartMs(songIndex);
+    const landed = this.land(motion);
+    const isLast = landed === this.lastCount();
     // The last count gets its whole beat of music.
-    const endMs =
-      runsOnAtMs ?? 2 * landingsMs[lastCount] - landingsMs[lastCount - 1];
+    const beatEndMs = isLast
+      ? 2 * landingsMs[landed] - landingsMs[landed - 1]
+      : landingsMs[landed + 1];
 
-    const entryDue = this.entryMs !== null && timeMs >= this.entryMs;
-    const nextMs = Math.min(
-      landed < lastCount ? landingsMs[landed + 1] : endMs,
-      motion.mostMs,
-    );
-    if (nextMs > timeMs) {
-      this.callOff = clock.after(
-        Math.ceil((nextMs - timeMs) / motion.speed),
-        () => this.tick(),
-      );
-    }
-    // A correction from the music never takes a count back.
-    if (landed > this.songCountOf(this.state.get())) {
-      this.update(locate(setCounts, landed));
-    }
-    if (timeMs >= endMs) {
-      this.finish(runsOnAtMs !== null);
-    } else if (entryDue) {
+    if (
+      isLast &&
+      !loop &&
+      runsOn(show.songs[songIndex], show.songs[songIndex + 1])
+    ) {
+      // This dot is where the next part steps off, and that step is already under way.
+      this.update({ songIndex: songIndex + 1, setIndex: 0, count: 0 });
+      this.tick();
+    } else if (isLast && timeMs >= beatEndMs) {
+      this.finish();
+    } else if (this.entryMs !== null && timeMs >= this.entryMs) {
       this.entryMs = null;
       this.accompanist?.start(motion.speed);
+    } else if (timeMs < motion.mostMs) {
+      const waitMs =
+        (Math.min(beatEndMs, motion.mostMs) - timeMs) / motion.speed;
+      this.callOff = clock.after(Math.max(1, Math.ceil(waitMs)), () =>
+        this.tick(),
+      );
     }
   }
 
-  /** When the next song starts, if it is the next part of the same file and music. */
-  private nextPartStartMs(songIndex: number): number | null {
-    const [song, next] = this.parts.show.songs.slice(songIndex, songIndex + 2);
-    return runsOn(song, next) ? next.sets[0].startMs : null;
-  }
-
-  private finish(intoNextPart: boolean): void {
+  private finish(): void {
     const { songIndex, loop } = this.state.get();
     if (loop) {
       this.seek({ songIndex, setIndex: loop.firstSet, count: 0 });
-    } else if (intoNextPart) {
-      this.update({ songIndex: songIndex + 1, setIndex: 0, count: 0 });
-      this.tick();
     } else {
       this.pause();
     }
