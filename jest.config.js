@@ -15,7 +15,9 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/__tests__/{core,server,dev}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/__tests__/{core,server,services,dev}/**/*.test.ts',
+      ],
       transform: {
         '\\.ts$': ['babel-jest', { caller: { name: 'jest', isServer: true } }],
       },
