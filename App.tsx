@@ -1,10 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Banners } from '@/components/Banners';
+import { CrashScreen } from '@/components/CrashScreen';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { createAccount } from '@/services/account';
 import type { Device } from '@/services/device/device';
@@ -37,7 +39,9 @@ export default function App({ device, apiUrl }: Props) {
             barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
           />
           <AppContext value={app}>
-            <AppNavigator />
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <AppNavigator />
+            </ErrorBoundary>
           </AppContext>
           <Banners />
           <device.music.Output />

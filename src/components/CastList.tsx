@@ -38,7 +38,6 @@ export function CastList<Entry extends { label: string; section: string }>({
       <Stack style={styles.search}>
         <LabeledInput
           label="Search by label or section"
-          placeholder="T3"
           value={typed}
           onChangeText={setTyped}
           autoCapitalize="characters"

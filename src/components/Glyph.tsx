@@ -8,6 +8,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import Copy from 'lucide-react-native/icons/copy';
 import Diamond from 'lucide-react-native/icons/diamond';
 import Download from 'lucide-react-native/icons/download';
@@ -19,7 +20,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import LandPlot from 'lucide-react-native/icons/land-plot';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
@@ -71,7 +71,7 @@ const GLYPHS = {
   download: Download,
   draw: PenLine,
   edit: Pencil,
-  field: LandPlot,
+  field: Columns3,
   fit: Scan,
   flip: ArrowUpDown,
   follow: LocateFixed,

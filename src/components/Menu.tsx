@@ -48,6 +48,8 @@ type RowProps = {
   disabled?: boolean;
   /** Makes the row one of several choices. */
   chosen?: boolean;
+  /** Makes the row a switch. */
+  on?: boolean;
   danger?: boolean;
   /** Stands at the end in place of the arrow. Null leaves the end bare. */
   trailing?: ReactNode;
@@ -60,6 +62,7 @@ export function MenuRow({
   onPress,
   disabled,
   chosen,
+  on,
   danger,
   trailing,
 }: RowProps) {
@@ -87,8 +90,8 @@ export function MenuRow({
 
   return onPress ? (
     <Tappable
-      role={isChoice ? 'radio' : 'button'}
-      aria-checked={chosen}
+      role={isChoice ? 'radio' : on === undefined ? 'button' : 'switch'}
+      aria-checked={chosen ?? on}
       disabled={disabled}
       onPress={onPress}
       style={[styles.row, chosen && styles.chosen]}

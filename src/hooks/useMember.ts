@@ -14,10 +14,11 @@ export function useMember(listed: Member) {
   const [member, setMember] = useState(listed);
   const [signInCode, setSignInCode] = useState<SignInCode | null>(null);
   // The member may be the director, whose own screens then change with the sync.
-  const changing = useTask((change: MemberChange) =>
+  const changing = useTask((change: MemberChange, onChanged?: () => void) =>
     api
       .changeMember(member.id, change)
       .then(setMember)
+      .then(onChanged)
       .then(syncSoon, showFailure),
   );
 

@@ -87,6 +87,7 @@ export const textStyles = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   heading: { fontSize: 22, lineHeight: 27, fontWeight: '700' },
   coordinate: { fontSize: 19, lineHeight: 26, fontWeight: '700' },
+  narrowCoordinate: { fontSize: 17, lineHeight: 23, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 22 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 19 },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useSettings } from '@/hooks/useSettings';
 import { coordinateOf } from '@core/drill/coordinates';
@@ -21,6 +22,8 @@ export function CoordinatePanel({ surface, spot, spoken, children }: Props) {
     spot,
     useSettings().preferences.wording,
   );
+  const kind =
+    useWindowDimensions().width < 360 ? 'narrowCoordinate' : 'coordinate';
   return (
     <Panel
       gap="none"
@@ -29,8 +32,8 @@ export function CoordinatePanel({ surface, spot, spoken, children }: Props) {
       role="group"
       aria-label={spoken}
     >
-      <Text kind="coordinate">{sideToSide}</Text>
-      <Text kind="coordinate">{frontToBack}</Text>
+      <Text kind={kind}>{sideToSide}</Text>
+      <Text kind={kind}>{frontToBack}</Text>
       {children}
     </Panel>
   );

@@ -7,7 +7,10 @@ import { size, space } from '@/theme/theme';
 
 import { TextScale, useTextScale } from '../Text';
 
-export type DrillParts = {
+export type DrillScreenName = 'DrillBook' | 'FieldView' | 'CountFollower';
+
+type DrillParts = {
+  name: DrillScreenName;
   head: ReactNode;
   /** What the eye should find first. */
   lead: ReactNode;
@@ -41,10 +44,11 @@ const styles = StyleSheet.create({
 });
 
 /** How a drill screen is arranged on this screen, under the active view. */
-export function useDrillLayout() {
+export function useDrillLayout(name: DrillScreenName) {
   const { width, height } = useWindowDimensions();
   const { layout } = useSettings().view;
-  const sideways = width > height;
+  // A tablet on its side is tall enough to give the whole field its whole width.
+  const sideways = width > height && (name !== 'FieldView' || height < 600);
   return {
     hand: layout === 'standard' ? null : layout,
     sideways,
@@ -56,13 +60,14 @@ export function useDrillLayout() {
 
 /** Upright, the field lies between the figures. One-handed, the controls run up that edge. Sideways, all stands beside the field. */
 export function DrillLayout({
+  name,
   head,
   lead,
   stage,
   details,
   controls,
 }: DrillParts) {
-  const { hand, sideways, height, compact } = useDrillLayout();
+  const { hand, sideways, height, compact } = useDrillLayout(name);
   const leadClearsRail = height > 500 + 140 * useTextScale() ** 2;
   const bar = (
     <TextScale value={1}>

@@ -10,24 +10,26 @@ import { Stack } from '../Stack';
 import { TextScale } from '../Text';
 
 import { Transport, ViewToggle } from './controls';
-import { DrillLayout, useDrillLayout } from './DrillLayout';
+import {
+  DrillLayout,
+  useDrillLayout,
+  type DrillScreenName,
+} from './DrillLayout';
 import { DrillTray, type TrayName } from './DrillTray';
 import type { FieldActions } from './MoreMenu';
 import { ShowNotices } from './ShowNotices';
 import { NotesButton, PerformerButton } from './titleButtons';
-
-type ScreenName = 'DrillBook' | 'FieldView' | 'CountFollower';
 
 const Controls = memo(
   ({
     name,
     openTray,
   }: {
-    name: ScreenName;
+    name: DrillScreenName;
     openTray: (tray: TrayName) => void;
   }) => {
     const { flip } = useShow();
-    const { hand, compact } = useDrillLayout();
+    const { hand, compact } = useDrillLayout(name);
     const counts = name === 'CountFollower';
     const more = (
       <RoundButton label="More" glyph="more" onPress={() => openTray('more')} />
@@ -55,7 +57,7 @@ const Controls = memo(
 );
 
 type Props = {
-  name: ScreenName;
+  name: DrillScreenName;
   title: string;
   subtitle: string;
   lead?: ReactNode;
@@ -81,6 +83,7 @@ export function DrillScreen({
     <SafeAreaView style={ground}>
       <TextScale value={view.fontScale}>
         <DrillLayout
+          name={name}
           head={
             <TitleBar
               title={title}

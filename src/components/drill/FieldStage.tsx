@@ -32,9 +32,8 @@ export const useStageStyles = makeStyles(colors => ({
   },
   canvas: { position: 'absolute', width: '100%', height: '100%' },
   tools: {
-    position: 'absolute',
-    top: 0,
-    right: space.xs,
+    alignSelf: 'flex-end',
+    marginRight: space.xs,
     flexDirection: 'row',
     pointerEvents: 'box-none',
   },
@@ -137,6 +136,7 @@ export function FieldStage({
           {focused && <FieldScene {...scene} camera={camera} detail={detail} />}
         </View>
       </GestureDetector>
+      {children}
       <View style={styles.tools}>
         {!camera.isFramed && (
           <FieldTool face="Fit" glyph="fit" onPress={handlers.onFit} />
@@ -144,7 +144,6 @@ export function FieldStage({
         {tools}
         <SideTool />
       </View>
-      {children}
     </View>
   );
 }

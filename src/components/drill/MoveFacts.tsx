@@ -2,6 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/theme';
+import { unbroken } from '@/utils/unbroken';
+import type { Crossing } from '@core/drill/crossings';
 import type { Move } from '@core/drill/move';
 import {
   crossingsText,
@@ -10,6 +12,7 @@ import {
   legsText,
   SHAPE_TEXT,
   stepSizeText,
+  theLine,
   turnsText,
 } from '@core/drill/phrases';
 import { capitalized, quantity } from '@core/words';
@@ -27,7 +30,20 @@ const styles = StyleSheet.create({
 });
 
 const lines = (...texts: (string | false | null)[]) =>
-  texts.filter(Boolean).join('\n');
+  unbroken(texts.filter(Boolean).join('\n'));
+
+/** A line with no side, such as the 50, would read as one more count. */
+const lineText = (crossing: Crossing) =>
+  crossing.line === crossing.lineName
+    ? capitalized(theLine(crossing))
+    : crossing.line;
+
+function crossingsHeading({ crossings, hashCrossings }: Move): string {
+  if (crossings.length === 0 && hashCrossings.length > 0) {
+    return 'Yard lines';
+  }
+  return crossings.length > 1 ? 'Crosses on' : 'Crosses';
+}
 
 /** The two things to know while marching: how big the steps are, and when each line goes by. */
 export const MoveFacts = memo(({ move }: { move: Move }) => {
@@ -37,9 +53,11 @@ export const MoveFacts = memo(({ move }: { move: Move }) => {
     move.shape === 'hold'
       ? `For ${quantity(move.counts, 'count')}`
       : `${capitalized(SHAPE_TEXT[move.shape])}, ${distanceText(move.distanceSteps)}`;
+  const countWidth =
+    1 + Math.max(...crossings.map(({ count }) => `${count}`.length));
   const how = lines(legsText(move.legs), turnsText(move.turns));
   const alsoMet = lines(
-    crossings.length === 1 && crossings[0].line,
+    crossings.length === 1 && lineText(crossings[0]),
     hashCrossings.length > 0 && capitalized(crossingsText(hashCrossings)),
     landingsText(move),
   );
@@ -60,18 +78,20 @@ export const MoveFacts = memo(({ move }: { move: Move }) => {
         )}
         {how ? <Text kind="smallStrong">{how}</Text> : null}
         <Text kind="small" tone="muted">
-          {shape}
+          {unbroken(shape)}
         </Text>
       </Panel>
       <Panel gap="none" testID="crossings" accessible style={fact}>
         <Text kind="caps" tone="muted">
-          {crossings.length > 1 ? 'Crosses on count' : 'Crosses'}
+          {crossingsHeading(move)}
         </Text>
         {crossings.length > 1 ? (
-          crossings.map(({ count, line }, index) => (
+          crossings.map((crossing, index) => (
             <Text key={index} kind="small">
-              <Text kind="listedFigure">{`${count}`.padEnd(4, '\u00a0')}</Text>{' '}
-              {line}
+              <Text kind="listedFigure">
+                {`${crossing.count}`.padEnd(countWidth, '\u00a0')}
+              </Text>
+              {lineText(crossing)}
             </Text>
           ))
         ) : (

@@ -6,9 +6,9 @@ import { makeStyles } from '@/theme/useColors';
 import { locate } from '@core/drill/timing';
 import { spotAt, type Track } from '@core/drill/track';
 
-import type { Caption } from './captionLayout';
 import { useLive } from './fieldContext';
 import { project } from './lens';
+import type { Caption } from './nameLayout';
 import { textWidth, type Box } from './Occupancy';
 
 /** Room for a font that runs wider than it was reckoned to. */

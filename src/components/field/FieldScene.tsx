@@ -7,10 +7,8 @@ import type { Page } from '@core/drill/page';
 import type { Song } from '@core/drill/show';
 import { shapesOf } from '@core/drill/surface';
 import { stepOffCount } from '@core/drill/timing';
-import { spotAt } from '@core/drill/track';
 import { trackOf } from '@core/drill/unpacking';
 
-import { layOutCaptions } from './captionLayout';
 import {
   MovingCaptions,
   OwnMark,
@@ -20,10 +18,10 @@ import {
 import type { Neighbor } from './crowd';
 import { CrowdDots, dotSizeDp } from './CrowdDots';
 import { LiveContext, SightContext } from './fieldContext';
-import { project } from './lens';
+import { layOutNames } from './nameLayout';
 import { PathLayer } from './PathLayer';
 import { layOutPaths, type PathDetail } from './pathLayout';
-import { Rulers } from './Rulers';
+import { LandmarkRuler, NumberRuler } from './Rulers';
 import { ShapeView } from './ShapeView';
 import { StillLayer } from './StillLayer';
 import { SurfaceLayer } from './SurfaceLayer';
@@ -97,45 +95,43 @@ export const FieldScene = memo((props: SceneProps) => {
     [page, drawsPaths, detail, lens, viewport, pathScale],
   );
 
-  const captions = useMemo(() => {
-    if (count === 'scrubbing' || !settled) {
-      return [];
-    }
-    const moments = count === 'playing' ? [counts / 2, 0, counts] : [count];
-    const focus = ownTrack
-      ? {
-          ...project(lens, spotAt(ownTrack, setIndex, moments[0])),
-          ...ownMarkSize(ownText, symbolScale),
-        }
-      : { x: viewport.width / 2, y: viewport.height / 2, width: 0, height: 0 };
-    const onField =
-      count === 'playing' ? MOST_CAPTIONS.moving : MOST_CAPTIONS.still;
-    return layOutCaptions(neighbors, {
-      lens,
-      viewport,
+  const ownBox = useMemo(
+    () => ownMarkSize(ownText, symbolScale),
+    [ownText, symbolScale],
+  );
+  const { names, captions } = useMemo(
+    () =>
+      layOutNames({
+        ...sight,
+        surface: song.surface,
+        setIndex,
+        counts: typeof count === 'number' ? [count] : [counts / 2, 0, counts],
+        // Fingers on the field or the scrubber need every frame.
+        neighbors: settled && count !== 'scrubbing' ? neighbors : [],
+        own: ownTrack && { track: ownTrack, ...ownBox },
+        paths,
+        dotDp: dotSizeDp(sight.lens, symbolScale),
+        fontDp,
+        most: MOST_CAPTIONS[
+          detail !== 'plain' ? 'page' : count === 'playing' ? 'moving' : 'still'
+        ],
+      }),
+    [
+      sight,
+      song,
       setIndex,
-      counts: moments,
-      dotDp: dotSizeDp(lens, symbolScale),
+      count,
+      counts,
+      settled,
+      neighbors,
+      ownTrack,
+      ownBox,
+      paths,
+      symbolScale,
       fontDp,
-      focus,
-      most: detail === 'plain' ? onField : MOST_CAPTIONS.page,
-      crowded: paths?.crowded,
-    });
-  }, [
-    count,
-    counts,
-    settled,
-    ownTrack,
-    ownText,
-    lens,
-    viewport,
-    setIndex,
-    neighbors,
-    symbolScale,
-    fontDp,
-    detail,
-    paths,
-  ]);
+      detail,
+    ],
+  );
 
   const shapes = useMemo(() => {
     const [first, last] = [
@@ -165,13 +161,13 @@ export const FieldScene = memo((props: SceneProps) => {
               {shapes}
             </SurfaceLayer>
           </StillLayer>
+          <LandmarkRuler names={names} />
           <CrowdDots
             neighbors={neighbors}
             scale={symbolScale}
             width={width}
             height={height}
           />
-          <Rulers surface={song.surface} />
           <StillLayer>
             {count !== 'playing' && (
               <StillCaptions captions={captions} fontDp={fontDp} />
@@ -185,6 +181,7 @@ export const FieldScene = memo((props: SceneProps) => {
           {ownTrack && (detail !== 'book' || count !== counts) && (
             <OwnMark track={ownTrack} text={ownText} scale={symbolScale} />
           )}
+          <NumberRuler surface={song.surface} />
         </SightContext>
       </LiveContext>
     </View>

@@ -1,21 +1,30 @@
 import type { Point } from '@core/drill/surface';
 import { sum } from '@core/lists';
 
+import { RULER_DP } from './lens';
+
+type Size = { width: number; height: number };
 /** A box by its middle, in dp. */
-export type Box = Point & { width: number; height: number };
+export type Box = Point & Size;
 
 const CELL_DP = 3;
+/** The corner that the field's own buttons cover. */
+const TOOLS = { width: 136, height: 38 };
 
-/** Which parts of a view already have something drawn on them. */
+/** Which parts of a view, above its yard numbers, already have something drawn on them. */
 export class Occupancy {
   private readonly columns: number;
   private readonly cells: Uint8Array;
 
-  constructor(private readonly size: { width: number; height: number }) {
-    this.columns = Math.ceil(size.width / CELL_DP) + 1;
+  private readonly size: Size;
+
+  constructor({ width, height }: Size) {
+    this.size = { width, height: height - RULER_DP };
+    this.columns = Math.ceil(width / CELL_DP) + 1;
     this.cells = new Uint8Array(
-      this.columns * (Math.ceil(size.height / CELL_DP) + 1),
+      this.columns * (Math.ceil(height / CELL_DP) + 1),
     );
+    this.take({ ...TOOLS, x: width - TOOLS.width / 2, y: TOOLS.height / 2 });
   }
 
   /** Whether the box is inside the view, and clear of all that is taken. */

@@ -46,7 +46,7 @@ const diamond = ({ x, y, height }: PathMark) => {
   return `M${xy({ x, y: y - reach })}l${reach} ${reach}l${-reach} ${reach}l${-reach} ${-reach}Z`;
 };
 
-/** The path in is solid with a dot on each count. The path out is thinner and dashed, and shows where it retraces the other. */
+/** The path in is solid with a dot on each count. The path out is thinner and dashed. */
 export const PathLayer = memo(
   ({ layout, scale }: { layout: PathLayout; scale: number }) => {
     const styles = useStyles();
@@ -63,12 +63,7 @@ export const PathLayer = memo(
               strokeWidth={5.5 * scale}
               strokeLinecap="round"
             />
-            <Path
-              d={layout.pathOut}
-              stroke={colors.turf}
-              strokeWidth={4 * scale}
-              strokeDasharray="7 6"
-            />
+
             <Path
               testID="path-out"
               d={layout.pathOut}

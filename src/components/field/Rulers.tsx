@@ -2,13 +2,18 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { makeStyles } from '@/theme/useColors';
+import { makeStyles, useColors } from '@/theme/useColors';
 import type { Surface } from '@core/drill/surface';
 
 import { useLive, useSight } from './fieldContext';
+import {
+  NAME_FONT_DP,
+  NAME_HEIGHT_DP,
+  type LandmarkName,
+} from './landmarkNames';
+import { RULER_DP } from './lens';
 import { rulerLines } from './rulerLines';
 
-const STRIP_DP = 24;
 const NUMBER_DP = 60;
 
 const useStyles = makeStyles(colors => ({
@@ -16,42 +21,44 @@ const useStyles = makeStyles(colors => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    height: STRIP_DP,
-    backgroundColor: `${colors.offField}ee`,
+    height: RULER_DP,
   },
   pinned: { position: 'absolute' },
   number: {
     width: NUMBER_DP,
     fontSize: 14,
-    lineHeight: STRIP_DP,
+    lineHeight: RULER_DP,
     fontWeight: '700',
     textAlign: 'center',
     color: colors.ink,
   },
   name: {
-    marginLeft: 6,
-    fontSize: 11,
+    marginHorizontal: 3,
+    paddingHorizontal: 3,
+    lineHeight: NAME_HEIGHT_DP,
+    backgroundColor: `${colors.turf}cc`,
+    fontSize: NAME_FONT_DP,
     fontWeight: '700',
     letterSpacing: 0.4,
     textTransform: 'uppercase',
     color: colors.muted,
   },
   right: { right: 0 },
-  above: { top: 44 },
-  below: { bottom: STRIP_DP + 4 },
+  atTop: { top: 44 },
+  atBottom: { bottom: RULER_DP + 4 },
 }));
+
+type LineNameProps = {
+  axis: 'x' | 'y';
+  atSteps: number;
+  text: string;
+  onRight?: boolean;
+  dropDp?: number;
+};
 
 /** A name that slides along the view's edge with its line. */
 const LineName = memo(
-  ({
-    axis,
-    atSteps,
-    text,
-  }: {
-    axis: 'x' | 'y';
-    atSteps: number;
-    text: string;
-  }) => {
+  ({ axis, atSteps, text, onRight, dropDp = 0 }: LineNameProps) => {
     const styles = useStyles();
     const { liveLens } = useLive();
     const placed = useAnimatedStyle(() => {
@@ -62,7 +69,14 @@ const LineName = memo(
               { translateX: originX + atSteps * stepX - NUMBER_DP / 2 },
             ],
           }
-        : { transform: [{ translateY: originY + atSteps * stepY + 3 }] };
+        : {
+            transform: [
+              {
+                translateY:
+                  originY + atSteps * stepY + dropDp - NAME_HEIGHT_DP / 2,
+              },
+            ],
+          };
     });
     return (
       <Animated.Text
@@ -72,6 +86,8 @@ const LineName = memo(
         style={[
           styles.pinned,
           axis === 'x' ? styles.number : styles.name,
+          onRight && styles.right,
+
           placed,
         ]}
       >
@@ -81,29 +97,57 @@ const LineName = memo(
   },
 );
 
-/** Yard numbers along the bottom and front-to-back landmarks down the side. One of each is always in view. */
-export const Rulers = memo(({ surface }: { surface: Surface }) => {
+/** Front-to-back landmarks down one edge. With none in view, an arrow points to the nearest. */
+export const LandmarkRuler = memo(({ names }: { names: LandmarkName[] }) => {
+  const styles = useStyles();
+  return names.map(({ line, beyond, onRight, dropDp }) =>
+    beyond ? (
+      <Text
+        key="beyond"
+        testID="y-line-name"
+        allowFontScaling={false}
+        style={[
+          styles.pinned,
+          styles.name,
+          beyond < 0 ? styles.atTop : styles.atBottom,
+        ]}
+      >
+        {`${beyond < 0 ? '↑' : '↓'} ${line.name}`}
+      </Text>
+    ) : (
+      <LineName
+        key={line.atSteps}
+        axis="y"
+        atSteps={line.atSteps}
+        text={line.name}
+        onRight={onRight}
+        dropDp={dropDp}
+      />
+    ),
+  );
+});
+
+/** Yard numbers, by the near sideline while that is in view and otherwise along the bottom. */
+export const NumberRuler = memo(({ surface }: { surface: Surface }) => {
   const styles = useStyles();
   const { lens, viewport } = useSight();
   const { liveLens } = useLive();
   const { width, height } = viewport;
   const { minY, maxY } = surface.border;
+  const { offField } = useColors();
 
-  // The numbers sit by the near sideline while that is in view.
   const strip = useAnimatedStyle(() => {
     const { originY, stepY } = liveLens.get();
     const nearEdge = originY + Math.max(minY * stepY, maxY * stepY);
-    const lowest = height - STRIP_DP;
+    const lowest = height - RULER_DP;
+    const translateY =
+      nearEdge < height / 2 ? lowest : Math.min(lowest, nearEdge + 18);
+    // By the sideline, the strip must not hide those who stand off the field.
     return {
-      transform: [
-        {
-          translateY:
-            nearEdge < height / 2 ? lowest : Math.min(lowest, nearEdge + 18),
-        },
-      ],
+      transform: [{ translateY }],
+      backgroundColor: translateY === lowest ? offField : 'transparent',
     };
   });
-
   const across = rulerLines(
     surface.xLines,
     x => lens.originX + x * lens.stepX,
@@ -113,58 +157,28 @@ export const Rulers = memo(({ surface }: { surface: Surface }) => {
       anchorSteps: surface.centerX,
     },
   );
-  const down = rulerLines(surface.yLines, y => lens.originY + y * lens.stepY, {
-    lengthDp: height - STRIP_DP - 14,
-    leastGapDp: 16,
-    anchorSteps: 0,
-  });
 
   return (
-    <>
-      {down.map(({ line, beyond }) =>
+    <Animated.View style={[styles.strip, strip]}>
+      {across.map(({ line, beyond }) =>
         beyond ? (
           <Text
             key="beyond"
-            testID="y-line-name"
+            testID="x-line-name"
             allowFontScaling={false}
-            style={[
-              styles.pinned,
-              styles.name,
-              beyond < 0 ? styles.above : styles.below,
-            ]}
+            style={[styles.pinned, styles.number, beyond > 0 && styles.right]}
           >
-            {`${beyond < 0 ? '↑' : '↓'} ${line.name}`}
+            {beyond < 0 ? `← ${line.label}` : `${line.label} →`}
           </Text>
         ) : (
           <LineName
             key={line.atSteps}
-            axis="y"
+            axis="x"
             atSteps={line.atSteps}
-            text={line.name}
+            text={line.label}
           />
         ),
       )}
-      <Animated.View style={[styles.strip, strip]}>
-        {across.map(({ line, beyond }) =>
-          beyond ? (
-            <Text
-              key="beyond"
-              testID="x-line-name"
-              allowFontScaling={false}
-              style={[styles.pinned, styles.number, beyond > 0 && styles.right]}
-            >
-              {beyond < 0 ? `← ${line.label}` : `${line.label} →`}
-            </Text>
-          ) : (
-            <LineName
-              key={line.atSteps}
-              axis="x"
-              atSteps={line.atSteps}
-              text={line.label}
-            />
-          ),
-        )}
-      </Animated.View>
-    </>
+    </Animated.View>
   );
 });

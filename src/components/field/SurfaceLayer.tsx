@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
 import { useColors } from '@/theme/useColors';
-import { boundsOf } from '@core/drill/geometry';
+import { boundsOf, clamp } from '@core/drill/geometry';
 import type { Surface } from '@core/drill/surface';
 
 import { useSight } from './fieldContext';
@@ -27,6 +27,8 @@ export const SurfaceLayer = memo(({ surface, gridLines, children }: Props) => {
   const { minX, minY, maxX, maxY } = boundsOf(
     cornersOf(groundOf(surface)).map(corner => project(lens, corner)),
   );
+  // From far off, heavy lines would outshine the form.
+  const weight = clamp(Math.abs(lens.stepX) / 10, 0.7, 1);
   const ends = [0, surface.widthSteps]
     .map(x => project(lens, { x, y: 0 }).x)
     .sort((a, b) => a - b);
@@ -55,10 +57,14 @@ export const SurfaceLayer = memo(({ surface, gridLines, children }: Props) => {
           {gridLines && (
             <Path testID="step-grid" d={lines.steps} strokeOpacity={0.13} />
           )}
-          {gridLines && <Path d={lines.minor} strokeOpacity={0.24} />}
-          <Path d={lines.hashGuides} strokeOpacity={0.45} />
-          <Path d={lines.major + lines.ticks} strokeWidth={1.5} />
-          <Path d={lines.hashes} strokeWidth={2.5} />
+          {gridLines && <Path d={lines.minor} strokeOpacity={0.24 * weight} />}
+          <Path d={lines.hashGuides} strokeOpacity={0.45 * weight} />
+          <Path
+            d={lines.major + lines.ticks}
+            strokeWidth={1.5 * weight}
+            strokeOpacity={weight}
+          />
+          <Path d={lines.hashes} strokeWidth={2.5 * weight} />
         </G>
       </StillDrawing>
     </>

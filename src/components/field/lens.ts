@@ -24,7 +24,8 @@ export type Lens = {
 
 /** Room around what is framed: for marks, the side's name above and the yard numbers below. */
 const MARGIN = { sides: 30, top: 54, bottom: 44 };
-export const MOST_DP_PER_YARD = 160;
+export const RULER_DP = 24;
+const MOST_DP_PER_YARD = 160;
 
 /** How far past each edge of the view the still layers are drawn, as a share of its size. */
 export const OVERSCAN = 0.35;

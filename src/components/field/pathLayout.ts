@@ -1,4 +1,6 @@
+import { distance } from '@core/drill/geometry';
 import type { Page } from '@core/drill/page';
+import type { Point } from '@core/drill/surface';
 
 import { project, xy, type Lens, type Viewport } from './lens';
 import { Occupancy } from './Occupancy';
@@ -9,6 +11,27 @@ import { arrowsData, dotsData, pathData } from './pathShape';
 export type PathDetail = 'book' | 'move' | 'plain';
 
 const LEAST_COUNT_GAP_DP = 5;
+
+/** A path out that doubles back over the path in is drawn just beside it, so that both can be read. */
+function besideIfRetracing(
+  counts: Point[],
+  pathIn: Occupancy,
+  scale: number,
+): Point[] {
+  const away = counts.filter(point => distance(point, counts[0]) > 8);
+  const retraced = away.filter(point =>
+    pathIn.isTaken({ ...point, width: 3, height: 3 }),
+  );
+  if (retraced.length <= away.length / 2) {
+    return counts;
+  }
+  const shift = (8 * scale) / distance(counts[0], retraced[0]);
+  const [dx, dy] = [
+    (retraced[0].y - counts[0].y) * shift,
+    (counts[0].x - retraced[0].x) * shift,
+  ];
+  return counts.map(({ x, y }) => ({ x: x + dx, y: y + dy }));
+}
 
 /** Everything that is drawn of a page's paths, in dp. */
 export function layOutPaths(
@@ -21,20 +44,24 @@ export function layOutPaths(
   const { move } = page;
   const next = detail === 'move' ? undefined : page.next?.move;
   const countsIn = move.spots.map(spot => project(lens, spot));
-  const countsOut = next?.spots.map(spot => project(lens, spot)) ?? [];
 
   const taken = {
     marks: new Occupancy(viewport),
     lines: new Occupancy(viewport),
   };
   taken.lines.takeLine(countsIn, 6);
+  const countsOut = besideIfRetracing(
+    next?.spots.map(spot => project(lens, spot)) ?? [],
+    taken.lines,
+    scale,
+  );
   taken.lines.takeLine(countsOut, 6);
   const marks =
     detail === 'plain'
       ? []
       : placeMarks(page, detail === 'book', lens, scale, taken);
 
-  const arrows = (counts: typeof countsIn, sizeDp: number) =>
+  const arrows = (counts: Point[], sizeDp: number) =>
     arrowsData(counts, sizeDp * scale, 110, at => {
       const box = { ...at, width: 12 * scale, height: 12 * scale };
       const clear = !taken.marks.isTaken(box);
@@ -71,6 +98,7 @@ export function layOutPaths(
     tethers: moved.map(mark => `M${xy(mark.anchor)}L${xy(mark)}`).join(''),
     /** Where a neighbor's label would be in the way. */
     crowded: taken.lines,
+    points: [...countsIn, ...countsOut, ...marks],
   };
   marks.forEach(mark => taken.lines.take(mark));
   return layout;

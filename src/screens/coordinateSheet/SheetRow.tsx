@@ -6,6 +6,7 @@ import { Tag } from '@/components/Tag';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { space } from '@/theme/theme';
+import { unbroken } from '@/utils/unbroken';
 import type { Coordinate } from '@core/drill/coordinates';
 
 import type { SheetEntry } from './rows';
@@ -55,7 +56,7 @@ export function SheetRow({ entry, coordinate, current, onPress }: Props) {
       )}
       {entry.details.length > 0 && (
         <Text kind="small" tone="muted">
-          {entry.details.join('\n')}
+          {unbroken(entry.details.join('\n'))}
         </Text>
       )}
     </Tappable>

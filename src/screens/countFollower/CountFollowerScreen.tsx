@@ -2,11 +2,14 @@ import { CoordinatePanel } from '@/components/drill/CoordinatePanel';
 import { DrillScreen } from '@/components/drill/DrillScreen';
 import { FieldStage } from '@/components/drill/FieldStage';
 import { NoPerformer } from '@/components/drill/ShowNotices';
+import { Text } from '@/components/Text';
 import { usePageField } from '@/hooks/usePageField';
 import { useCurrentSet, usePlayback } from '@/hooks/usePlayback';
 import { joined } from '@/utils/joined';
+import { measuresText } from '@core/drill/measures';
 import { countEvents } from '@core/drill/pageWords';
 import { paceText } from '@core/drill/phrases';
+import { capitalized } from '@core/words';
 
 import { CountStrip } from './CountStrip';
 
@@ -22,17 +25,20 @@ export function CountFollowerScreen() {
       title={
         set.counts > 0 ? `Count ${count} of ${set.counts}` : 'Starting spot'
       }
-      subtitle={joined(
-        `Set ${set.number}`,
-        events?.text || (events?.leg && paceText(events.leg)),
-      )}
+      subtitle={joined(`Set ${set.number}`, measuresText(set))}
       fieldActions={{ zoomBy: field.camera.zoomBy, fit: field.onFit }}
       lead={
         page && (
-          <CoordinatePanel
-            surface={song.surface}
-            spot={page.move.spots[count]}
-          />
+          <CoordinatePanel surface={song.surface} spot={page.move.spots[count]}>
+            <Text
+              kind="smallStrong"
+              tone={events?.crossings.length ? 'accent' : 'muted'}
+            >
+              {capitalized(
+                events?.text || (events?.leg ? paceText(events.leg) : 'Ready'),
+              )}
+            </Text>
+          </CoordinatePanel>
         )
       }
       stage={page ? <FieldStage {...field} /> : <NoPerformer />}

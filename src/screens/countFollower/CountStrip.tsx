@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '@/components/Tappable';
 import { Text, useTextScale } from '@/components/Text';
@@ -10,7 +10,8 @@ import type { Move } from '@core/drill/move';
 import { countEvents } from '@core/drill/pageWords';
 import { range } from '@core/lists';
 
-const ROWS_IN_VIEW = 3;
+/** The rest is the field's. */
+const SHARE_OF_SCREEN = 0.22;
 const CELL_DP = size.control + 4;
 
 const useStyles = makeStyles(colors => ({
@@ -101,14 +102,19 @@ export function CountStrip({ move, count }: { move: Move; count: number }) {
   const height = CELL_DP * scale;
   const columns =
     [8, 6, 4, 3].find(each => width / each >= size.control * scale) ?? 2;
+  const rowsInView = Math.max(
+    1,
+    Math.floor((useWindowDimensions().height * SHARE_OF_SCREEN) / height),
+  );
   const row = Math.floor((count - 1) / columns);
+  const topRow = Math.max(0, row - Math.floor((rowsInView - 1) / 2));
   useEffect(
     () =>
       scroller.current?.scrollTo({
-        y: Math.max(0, row - 1) * height,
+        y: topRow * height,
         animated: false,
       }),
-    [row, height],
+    [topRow, height],
   );
 
   return (
@@ -118,7 +124,7 @@ export function CountStrip({ move, count }: { move: Move; count: number }) {
       onLayout={({ nativeEvent }) =>
         nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
       }
-      style={[styles.strip, { maxHeight: ROWS_IN_VIEW * height }]}
+      style={[styles.strip, { maxHeight: rowsInView * height }]}
       contentContainerStyle={styles.cells}
     >
       {range(1, move.counts).map(each => (

@@ -4,6 +4,7 @@ import { Panel } from '@/components/Panel';
 import { Text } from '@/components/Text';
 import { useSettings } from '@/hooks/useSettings';
 import type { ColorRole } from '@/theme/theme';
+import { unbroken } from '@/utils/unbroken';
 import type { Page } from '@core/drill/page';
 import { spotText } from '@core/drill/pageWords';
 import { moveSummary, whenText } from '@core/drill/phrases';
@@ -22,7 +23,7 @@ const Footnote = ({
     <Text kind="smallStrong" tone={tone}>
       {lead}
     </Text>
-    {` · ${children}`}
+    {` · ${unbroken(children)}`}
   </Text>
 );
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useDrillLayout } from '@/components/drill/DrillLayout';
 import { DrillScreen } from '@/components/drill/DrillScreen';
 import { FieldStage, FieldTool } from '@/components/drill/FieldStage';
 import { useAbsenceText } from '@/components/drill/ShowNotices';
@@ -14,6 +15,7 @@ import { Timeline } from './Timeline';
 export function FieldViewScreen() {
   const { pick } = useShow();
   const current = useCurrentSet();
+  const { sideways } = useDrillLayout('FieldView');
   const absence = useAbsenceText();
   const [sheetOpen, setSheetOpen] = useState(false);
   const { field, following, toggleFollowing } = useWholeField(
@@ -36,7 +38,15 @@ export function FieldViewScreen() {
           fit: field.onFit,
           follow: page ? toggleFollowing : undefined,
         }}
-        lead={!page && <Notice tone="warning" glyph="link" text={absence} />}
+        lead={
+          page ? (
+            sideways && (
+              <LiveCoordinate surface={song.surface} move={page.move} />
+            )
+          ) : (
+            <Notice tone="warning" glyph="link" text={absence} />
+          )
+        }
         stage={
           <FieldStage
             {...field}

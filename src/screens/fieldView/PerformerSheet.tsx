@@ -1,4 +1,3 @@
-import { CoordinatePanel } from '@/components/drill/CoordinatePanel';
 import { MoveFacts } from '@/components/drill/MoveFacts';
 import { Tile, Tiles } from '@/components/Tiles';
 import { Tray } from '@/components/Tray';
@@ -7,6 +6,8 @@ import { useGo } from '@/navigation/useGo';
 import { joined } from '@/utils/joined';
 import type { Page } from '@core/drill/page';
 import type { Surface } from '@core/drill/surface';
+
+import { LiveCoordinate } from './LiveCoordinate';
 
 /** The performer who was tapped: where they are on this count, and how they march this set. */
 export function PerformerSheet({
@@ -34,7 +35,7 @@ export function PerformerSheet({
       )}
       onClose={onClose}
     >
-      <CoordinatePanel surface={surface} spot={move.spots[count]} />
+      <LiveCoordinate surface={surface} move={move} />
       {move.counts > 0 && <MoveFacts move={move} />}
       <Tiles>
         <Tile

@@ -38,7 +38,7 @@ const useStyles = makeStyles(colors => ({
     width: 96,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.danger,
+    backgroundColor: colors.dangerWash,
   },
 }));
 
@@ -81,7 +81,7 @@ export function ShowCard({ file, holding, onOpen, onRetry, onDelete }: Props) {
       containerStyle={panel}
       renderRightActions={() => (
         <View style={styles.behind}>
-          <Glyph name="delete" tone="ground" />
+          <Glyph name="delete" tone="danger" />
         </View>
       )}
       onSwipeableOpenStartDrag={() => (swiping.current = true)}

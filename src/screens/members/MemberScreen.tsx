@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { Tray } from '@/components/Tray';
 import { useMember } from '@/hooks/useMember';
 import type { AppScreenProps } from '@/types/navigation';
+import { can, type Role } from '@core/contract/members';
 
 import { LinkTray } from './LinkTray';
 import { ROLES } from './roles';
@@ -29,6 +30,18 @@ export function MemberScreen({ route }: AppScreenProps<'Member'>) {
   const close = () => setTray(null);
   const name = member.name || member.email;
 
+  /** A student who is let in needs a spot next, so the cast comes up by itself. */
+  const giveRole = (role: Role) =>
+    change({ role }, () => {
+      if (
+        member.role === 'pending' &&
+        !member.performerLabel &&
+        !can(role, 'manageDrill')
+      ) {
+        setTray('link');
+      }
+    });
+
   return (
     <ScreenShell title={name} subtitle={member.name ? member.email : undefined}>
       <Group
@@ -46,7 +59,7 @@ export function MemberScreen({ route }: AppScreenProps<'Member'>) {
               {...ROLES[role]}
               chosen={role === member.role}
               disabled={busy}
-              onPress={() => change({ role })}
+              onPress={() => giveRole(role)}
             />
           ))}
         </Menu>

@@ -22,6 +22,12 @@ export function RewriteTray({ preview, onApply, onDiscard }: Props) {
       subtitle="Nothing has changed yet"
       onClose={discard}
     >
+      {preview.labelsAdded.length * 2 > preview.performerCount && (
+        <Notice
+          tone="warning"
+          text="Most of the cast is different. Check that this is the right file for this song."
+        />
+      )}
       <Menu>
         <MenuRow
           glyph="counts"

@@ -75,13 +75,6 @@ export function ShowSummaryScreen({
         />
         <Total label="Performers" amount={summary.performerCount} />
       </Row>
-      {summary.notices.length > 0 && (
-        <Group label="Worth a look">
-          {summary.notices.map((notice, index) => (
-            <Notice key={index} tone="warning" glyph="info" text={notice} />
-          ))}
-        </Group>
-      )}
       <Group
         label="Songs, in order"
         hint="Open a song to attach its music, set its tempo or replace it with a rewrite."
@@ -124,6 +117,13 @@ export function ShowSummaryScreen({
           onPress={() => editor.addFiles({})}
         />
       </Group>
+      {summary.notices.length > 0 && (
+        <Group label="Worth a look">
+          {summary.notices.map((notice, index) => (
+            <Notice key={index} tone="warning" glyph="info" text={notice} />
+          ))}
+        </Group>
+      )}
 
       {renaming && (
         <PromptTray
