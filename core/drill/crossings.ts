@@ -43,15 +43,21 @@ type Meeting = {
 
 /**
  * When a path that was last clear of a line at `path[clear]` gets to it: where
- * it meets the line, or where it stops closing in while it already reads "On".
+ * it stops closing in while it reads "On" or, if it `passes`, where it first
+ * meets the line. A landing a hair past the line is not early for that.
  */
-function arrival(path: Waypoint[], offsets: number[], clear: number): Waypoint {
+function arrival(
+  path: Waypoint[],
+  offsets: number[],
+  clear: number,
+  passes: boolean,
+): Waypoint {
   const pace = (to: number) =>
     ((offsets[to - 1] - offsets[to]) * Math.sign(offsets[clear])) /
     (path[to].count - path[to - 1].count);
 
   for (let index = clear + 1; index < path.length; index++) {
-    if (offsets[index] * offsets[clear] <= 0) {
+    if (passes && offsets[index] * offsets[clear] <= 0) {
       const [from, to] = [path[index - 1], path[index]];
       const t = offsets[index - 1] / (offsets[index - 1] - offsets[index]);
       return {
@@ -78,7 +84,7 @@ function meetingsWith(path: Waypoint[], axis: Axis, landmark: Landmark) {
       landmark,
       axis,
       passes,
-      at: arrival(path, offsets, clear),
+      at: arrival(path, offsets, clear, passes),
     });
 
   offsets.forEach((offset, index) => {

@@ -1,12 +1,13 @@
-import { groupBy } from '../lists';
+import { groupBy, unique } from '../lists';
 
 import type { Performer, Song } from './show';
 
-/** The form in which labels are compared, so that "t 3" and "T–3" both find T3. */
+/** The form in which typed labels are compared: "t 3" and "T–3" both find T3, but "1-11" is not "11-1". */
 const labelKey = (label: string): string =>
   label
     .normalize('NFKC')
-    .replace(/[\s\u200b\u2010-\u2015\u2212-]/g, '')
+    .replace(/[\s\u200b\u2010-\u2015\u2212-]+/g, '-')
+    .replace(/(\d-(?=\d))|-/g, '$1')
     .toUpperCase();
 
 /** The entry with exactly this label, else the only one that it could mean. */
@@ -23,16 +24,32 @@ export function findByLabel<Entry extends { label: string }>(
   return alike.length === 1 ? alike[0] : undefined;
 }
 
+type Casts = readonly Pick<Song, 'exportId' | 'performers'>[];
+
+function spellingIn(songs: Casts, typed: string): string | undefined {
+  const labels = unique(
+    songs.flatMap(song => song.performers.map(each => each.label)),
+  );
+  return findByLabel(
+    labels.map(label => ({ label })),
+    typed,
+  )?.label;
+}
+
 /**
- * Who a label stands for in each song. A label that the import made up holds
+ * Who a label stands for in each song. It takes one spelling for the whole show,
+ * since t1 and T1 may be two people. A label that the import made up holds
  * within one export only: `homeExportId`, or else the first export that has it.
  */
 export function performersByLabel(
-  songs: readonly Pick<Song, 'exportId' | 'performers'>[],
+  songs: Casts,
   label: string,
   homeExportId?: string,
 ): (Performer | undefined)[] {
-  const found = songs.map(song => findByLabel(song.performers, label));
+  const spelling = spellingIn(songs, label);
+  const found = songs.map(song =>
+    song.performers.find(each => each.label === spelling),
+  );
   const home = homeExportId ?? songs.find((_, index) => found[index])?.exportId;
   return found.map((performer, index) =>
     performer?.labelOrigin === 'cast' || songs[index].exportId === home

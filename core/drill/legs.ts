@@ -1,6 +1,6 @@
 import { runsOf, sum } from '../lists';
 
-import { movingCounts, stridesOf } from './strides';
+import { movingCounts, STRIDE_SLACK_STEPS, stridesOf } from './strides';
 import type { Point } from './surface';
 
 /** A stretch of a set that is held, or marched at one pace. */
@@ -18,16 +18,17 @@ const NEW_PACE_BEYOND = 0.2;
 
 /** Where each pace begins in a moving run of strides. */
 function paceStarts(strides: number[], start: number, end: number): number[] {
-  const change = (from: number, to: number) =>
-    Math.abs(strides[to] - strides[from]) / strides[from];
+  const differ = (from: number, to: number, share: number) =>
+    Math.abs(strides[to] - strides[from]) >
+    strides[from] * share + STRIDE_SLACK_STEPS;
   const steady = (at: number) =>
-    at + 1 < end && change(at, at + 1) <= STEADY_WITHIN;
+    at + 1 < end && !differ(at, at + 1, STEADY_WITHIN);
 
   const starts = [start];
   for (let at = start + 2; at < end; at++) {
     const stretchEnds = steady(at - 2) && !steady(at - 1);
     const next = steady(at) ? at : at + 1;
-    if (stretchEnds && steady(next) && change(at - 1, next) > NEW_PACE_BEYOND) {
+    if (stretchEnds && steady(next) && differ(at - 1, next, NEW_PACE_BEYOND)) {
       starts.push(at);
     }
   }

@@ -1,18 +1,20 @@
 import type { DrillSet } from './show';
 
 const PREFIX = String.raw`(?:(?:mm?|ms|meas|measures?|bars?)\.?\s*|#\s*)?`;
-const NUMBER = String.raw`(\d{1,6})(?:\.\d+)?`;
+const NUMBER = String.raw`\d{1,6}(?:\.\d+)?`;
 const THROUGH = String.raw`\s*(?:[-\u2010-\u2015\u2212]+|to|thru|through)\s*`;
 
 const PLAIN = new RegExp(
   `^${PREFIX}${NUMBER}(?:${THROUGH}(?:${PREFIX}${NUMBER}|end))?\\.?$`,
   'i',
 );
-/** Numbers that are not measures: "(2nd time)", "8 counts", "beat 3", "x2". */
+/** Numbers that are not measures: "(2nd time)", "8 counts", "beat 3", "x2", "♩=120". */
 const ASIDES =
-  /\([^()]*\)|\b\d+(?:st|nd|rd|th|x)\b|\b\d+\s*(?:counts?|cts?|beats?|bpm)\b(?!\s*\d)|\b(?:counts?|cts?|beats?|x)\s*\d+/gi;
+  /\([^()]*\)|\b\d+(?:st|nd|rd|th|x)\b|\b\d+\s*(?:counts?|cts?|beats?|bpm)\b(?!\s*\d)|\b(?:counts?|cts?|beats?|x)\s*\d+|=\s*\d+/gi;
 
 export type Measures = Pick<DrillSet, 'startMeasure' | 'endMeasure'> & {
+  /** `startMeasure` with its fraction: 6.5 is partway through measure 6. */
+  start: number | null;
   /** Nothing but a measure or a range. */
   plain: boolean;
 };
@@ -22,14 +24,16 @@ export function readMeasures(typed: string): Measures {
   const text = typed.normalize('NFKC').trim();
   const bare = text.replace(/^\((.*)\)$/, '$1').replace(ASIDES, ' ');
   const numbers = [...bare.matchAll(new RegExp(NUMBER, 'g'))].map(match =>
-    Number(match[1]),
+    Number(match[0]),
   );
   const openEnded = /(?:\bend|\bfine|[-\u2010-\u2015\u2212])\.?$/i.test(
     bare.trim(),
   );
+  const whole = numbers.map(Math.floor);
   return {
-    startMeasure: numbers[0] ?? null,
-    endMeasure: openEnded ? null : (numbers[numbers.length - 1] ?? null),
+    start: numbers[0] ?? null,
+    startMeasure: whole[0] ?? null,
+    endMeasure: openEnded ? null : (whole[whole.length - 1] ?? null),
     plain: PLAIN.test(text),
   };
 }

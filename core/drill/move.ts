@@ -57,13 +57,17 @@ export function moveOf(
   const at = (count: number) => ({ count, ...spotAt(track, setIndex, count) });
   const spots = range(0, counts).map(count => spotAt(track, setIndex, count));
   const outline = outlineOf(track, setIndex);
+  const { control, pathType } = positionAt(track, setIndex);
   const legs = legsOf(
     spots,
-    (from, to) => [
-      spots[from],
-      ...outline.filter(({ count }) => count > from && count < to),
-      spots[to],
-    ],
+    (from, to) =>
+      control
+        ? [
+            spots[from],
+            ...outline.filter(({ count }) => count > from && count < to),
+            spots[to],
+          ]
+        : spots.slice(from, to + 1),
     song.surface.yardsPerStep,
   );
 
@@ -76,7 +80,7 @@ export function moveOf(
     counts,
     dot: spots[counts],
     spots,
-    shape: moves ? positionAt(track, setIndex).pathType : 'hold',
+    shape: moves ? pathType : 'hold',
     legs,
     distanceSteps: sum(legs.map(leg => leg.distanceSteps)),
     stepSize: moves ? stepSize : null,

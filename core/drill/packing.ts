@@ -1,4 +1,4 @@
-import { DIGITS, UNITS_PER_STEP } from './packedForm';
+import { DIGITS, LINE_FORM, UNITS_PER_STEP } from './packedForm';
 import { PATH_TYPES, type PathType } from './track';
 
 const DIGIT_CODES = new TextEncoder().encode(DIGITS);
@@ -20,6 +20,13 @@ export class PositionPacker {
 
   head(pathType: PathType, form: number): void {
     this.write(PATH_TYPES.indexOf(pathType) + PATH_TYPES.length * form);
+  }
+
+  /** A whole set on the last dot. */
+  hold(): void {
+    this.head('straight', LINE_FORM);
+    this.write(0);
+    this.write(0);
   }
 
   /** A start, a control point or a dot. */

@@ -1,5 +1,8 @@
+import { distance } from './geometry';
 import { moveOf, type Move } from './move';
 import type { DrillSet, Performer, Song } from './show';
+import { spotAt } from './track';
+import { trackOf } from './unpacking';
 
 /** One page of one performer's drill book. */
 export type Page = {
@@ -23,6 +26,30 @@ export const runsOn = (
   earlier.exportId === later?.exportId &&
   later.sets[0].startMs > earlier.sets[0].startMs;
 
+/**
+ * A performer as `later` has them, if they step off into it from their last dot
+ * in `earlier`. They may not where staff moved or removed a part between the two.
+ */
+function marchingOn(
+  earlier: Song,
+  later: Song,
+  label: string,
+): Performer | undefined {
+  const [from, to] = [earlier, later].map(song =>
+    song.performers.find(each => each.label === label),
+  );
+  if (!from || !to) {
+    return undefined;
+  }
+  const lastDot = spotAt(
+    trackOf(from, earlier.sets),
+    earlier.sets.length - 1,
+    Infinity,
+  );
+  const stepOff = spotAt(trackOf(to, later.sets), 0, 0);
+  return distance(lastDot, stepOff) === 0 ? to : undefined;
+}
+
 export function pageOf(
   songs: Song[],
   songIndex: number,
@@ -43,8 +70,7 @@ export function pageOf(
       };
     }
     const same =
-      runsOn(song, after) &&
-      after.performers.find(each => each.label === performer.label);
+      runsOn(song, after) && marchingOn(song, after, performer.label);
     return same ? { set: after.sets[0], move: moveOf(after, same, 0) } : null;
   }
 
@@ -54,7 +80,9 @@ export function pageOf(
     move: moveOf(song, performer, setIndex),
     previousSet:
       song.sets[setIndex - 1] ??
-      (runsOn(before, song) ? before.sets[before.sets.length - 1] : null),
+      (runsOn(before, song) && marchingOn(before, song, performer.label)
+        ? before.sets[before.sets.length - 1]
+        : null),
     next: nextMove(),
     change:
       performer.changes.find(change => change.setIndex === setIndex) ?? null,

@@ -4,6 +4,8 @@ import { distance } from './geometry';
 import type { Point } from './surface';
 
 export const STILL_STEPS = 0.005;
+/** How far the export's rounding may put a stride off. It must not tip a figure that sits on a threshold. */
+export const STRIDE_SLACK_STEPS = 0.003;
 /** The most that the design program moves somebody in snapping them to its grid. */
 const SNAP_STEPS = 0.18;
 

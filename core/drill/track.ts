@@ -38,10 +38,15 @@ export function spotAt(track: Track, setIndex: number, count: number): Point {
   if (count >= track[last]) {
     return { x: track[last + 1], y: track[last + 2] };
   }
-  while (from + KNOT_SIZE < last && track[from + KNOT_SIZE] <= count) {
-    from += KNOT_SIZE;
+  let to = last;
+  while (to - from > KNOT_SIZE) {
+    const middle = from + (((to - from) / KNOT_SIZE) >> 1) * KNOT_SIZE;
+    if (track[middle] <= count) {
+      from = middle;
+    } else {
+      to = middle;
+    }
   }
-  const to = from + KNOT_SIZE;
   const t = count <= 0 ? 0 : (count - track[from]) / (track[to] - track[from]);
   const x = track[from + 1];
   const y = track[from + 2];

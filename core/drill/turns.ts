@@ -1,7 +1,7 @@
-import { isSnap, movingCounts, stridesOf } from './strides';
+import { isSnap, movingCounts, STRIDE_SLACK_STEPS, stridesOf } from './strides';
 import type { Point } from './surface';
 
-const CORNER_COSINE = Math.cos((30 * Math.PI) / 180);
+const CORNER_RADIANS = (30 * Math.PI) / 180;
 
 /**
  * The counts on which a performer reaches a corner, given the spot on each
@@ -13,6 +13,7 @@ export function turnsOf(spots: Point[]): number[] {
     moving && !isSnap(strides, index)
       ? {
           count: index + 1,
+          slackRadians: STRIDE_SLACK_STEPS / strides[index],
           x: (spots[index + 1].x - spots[index].x) / strides[index],
           y: (spots[index + 1].y - spots[index].y) / strides[index],
         }
@@ -21,6 +22,7 @@ export function turnsOf(spots: Point[]): number[] {
   return headings.slice(0, -1).flatMap((heading, index) => {
     const next = headings[index + 1];
     const cosine = heading.x * next.x + heading.y * next.y;
-    return cosine < CORNER_COSINE ? heading.count : [];
+    const least = CORNER_RADIANS + heading.slackRadians + next.slackRadians;
+    return cosine < Math.cos(least) ? heading.count : [];
   });
 }

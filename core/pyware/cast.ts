@@ -9,16 +9,18 @@ const UNLABELED = 'Unlabeled';
 
 const isBareNumber = (label: string) => /^\d+$/.test(label);
 /** "Bass 3" counts as "Bass". */
-const nameStem = ({ name }: Typed) => name.replace(/[\s#.\p{Pd}]*\d+$/u, '');
+const nameStem = ({ name }: Typed) =>
+  name.replace(/[\s#.\p{Pd}]{0,9}\d{1,9}$/u, '');
+/** "AS" for "AS-12". Empty for a label that is only a number, however it is punctuated. */
 const lettersOf = (label: string) =>
-  /\D+/.exec(label)?.[0].replace(/^[\s\p{Pd}]+|[\s#._\p{Pd}]+$/gu, '') ||
-  label.replace(/\d/g, '');
+  /[^\d\s#._\p{Pd}](?:\D*[^\d\s#._\p{Pd}])?/u.exec(label)?.[0] ?? '';
 
 function sectionsOf(cast: Typed[]): Map<Typed, string> {
   const byName = groupBy(cast, member => nameStem(member).toLowerCase());
   const groupOf = (member: Typed): string => {
-    if (!isBareNumber(member.label)) {
-      return member.label ? lettersOf(member.label) : UNLABELED;
+    const letters = member.label ? lettersOf(member.label) : UNLABELED;
+    if (letters) {
+      return letters;
     }
     const stem = nameStem(member).toLowerCase();
     const namesakes = byName.get(stem) ?? [];

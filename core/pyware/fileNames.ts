@@ -1,9 +1,11 @@
 const decodePercents = (name: string): string =>
-  name.replace(/(?:%[0-9a-f]{2})+/gi, run =>
-    new TextDecoder().decode(
-      Uint8Array.from(run.slice(1).split('%'), hex => parseInt(hex, 16)),
-    ),
-  );
+  name.replace(/(?:%[0-9a-f]{2})+/gi, run => {
+    try {
+      return decodeURIComponent(run);
+    } catch {
+      return run; // It only looked encoded, as in "100%Beats".
+    }
+  });
 
 /** The last part of a path. The rest is from somebody's own computer, and holds their user name. */
 export const lastPart = (path: string): string =>
@@ -11,7 +13,8 @@ export const lastPart = (path: string): string =>
     .replace(/\p{Cc}/gu, '')
     .normalize()
     .trim()
-    .slice(-255);
+    .slice(-255)
+    .replace(/^\p{Cs}/u, '');
 
 export const withoutExtension = (name: string): string =>
   name.replace(/(?<=.)\.(?=\d*[a-z])[a-z\d]{2,4}$/i, '');

@@ -1,7 +1,7 @@
 import type { Point, SurfaceLine } from '../drill/surface';
 
 import { lastPart } from './fileNames';
-import { UnreadableFile } from './refusal';
+import { checkLimit, UnreadableFile } from './refusal';
 
 /** A line in the grid's unit from its center. Positive y is toward the front. */
 export type GridLine = { at: number; kind: SurfaceLine['kind']; label: string };
@@ -43,6 +43,10 @@ function linesOf(entries: Entry[], prefix: 'VT' | 'HZ'): GridLine[] {
         throw new UnreadableFile('One of the lines of its grid is damaged.');
       }
       const label = values.slice(kind === 'major' ? 2 : 1).join(' ');
+      checkLimit(
+        'characters in a label, a title or the measures',
+        label.length,
+      );
       lines.set(`${kind} ${at}`, {
         at,
         kind,
@@ -81,13 +85,21 @@ export function readGrid(gridLines: string[]): Grid {
     throw new UnreadableFile('Its grid has no usable border.');
   }
 
+  const [xLines, yLines] = [linesOf(entries, 'VT'), linesOf(entries, 'HZ')];
+  checkLimit(
+    'major lines and hashes',
+    [...xLines, ...yLines].filter(
+      ({ kind }) => kind === 'major' || kind === 'hash',
+    ).length,
+  );
+
   const coverName = lastPart(valueOf('COVR') ?? '');
   return {
     unit: UNITS[unitIndex],
     stepsPerUnit,
     border: { left, back, right, front },
-    xLines: linesOf(entries, 'VT'),
-    yLines: linesOf(entries, 'HZ'),
+    xLines,
+    yLines,
     coverName: coverName && coverName !== NO_LABEL ? coverName : null,
   };
 }

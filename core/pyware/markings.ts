@@ -105,50 +105,71 @@ export function fieldMarkings({ border, xLines, yLines }: Grid): Markings {
   };
 }
 
-export function floorMarkings(grid: Grid): Markings {
-  const { border, unit } = grid;
+/** One direction of a floor: its lines, its two edges, and where its distances are taken from. */
+type FloorAxis = {
+  given: GridLine[];
+  edges: number[];
+  origin: number;
+  /** Tells apart two lines that would share a name, where no side number does. */
+  halfOf: (line: GridLine) => string;
+};
 
-  /** `halfOf` tells apart two lines that would share a name, where no side number does. */
-  const nameAll = (
-    given: GridLine[],
-    edges: number[],
-    halfOf: (line: GridLine) => string,
-  ): NamedLine[] => {
-    const lines = withMajorsAt(given, given.some(isMajor) ? [] : [...edges, 0]);
-    const nameOf = (line: GridLine): string => {
-      if (line.label) {
-        const shared = lines.some(
-          other =>
-            other !== line && isMajor(other) && other.label === line.label,
-        );
-        const name = /\bline\b/i.test(line.label)
-          ? line.label
-          : `line ${line.label}`;
-        return shared ? `${halfOf(line)}${name}` : name;
-      }
-      if (edges.some(edge => near(edge, line.at))) {
-        return `${halfOf(line)}edge`;
-      }
-      return near(line.at, 0)
-        ? 'center line'
-        : `${halfOf(line)}${tidy(line.at)} ${unit.symbol} line`;
-    };
-    return lines.map(line =>
-      isMajor(line)
-        ? {
-            ...line,
-            name: nameOf(line),
-            label: line.label || `${tidy(line.at)}`,
-          }
-        : unmeasured(line),
-    );
+function nameFloorLines(
+  { given, edges, origin, halfOf }: FloorAxis,
+  unitSymbol: string,
+): NamedLine[] {
+  const lines = withMajorsAt(given, given.some(isMajor) ? [] : [...edges, 0]);
+  const distanceOf = (line: GridLine) => tidy(line.at - origin);
+  const nameOf = (line: GridLine): string => {
+    if (line.label) {
+      const shared = lines.some(
+        other => other !== line && isMajor(other) && other.label === line.label,
+      );
+      const name = /\bline\b/i.test(line.label)
+        ? line.label
+        : `line ${line.label}`;
+      return shared ? `${halfOf(line)}${name}` : name;
+    }
+    if (edges.some(edge => near(edge, line.at))) {
+      return `${halfOf(line)}edge`;
+    }
+    return near(line.at, 0)
+      ? 'center line'
+      : `${distanceOf(line)} ${unitSymbol} line`;
   };
+  return lines.map(line =>
+    isMajor(line)
+      ? {
+          ...line,
+          name: nameOf(line),
+          label: line.label || `${distanceOf(line)}`,
+        }
+      : unmeasured(line),
+  );
+}
 
+export function floorMarkings({
+  border,
+  unit,
+  xLines,
+  yLines,
+}: Grid): Markings {
+  const { left, right, front, back } = border;
+  const sideToSide: FloorAxis = {
+    given: xLines,
+    edges: [left, right],
+    origin: 0,
+    halfOf: () => '',
+  };
+  const frontToBack: FloorAxis = {
+    given: yLines,
+    edges: [front, back],
+    origin: front,
+    halfOf: line => (line.at > (front + back) / 2 ? 'front ' : 'back '),
+  };
   return {
     edges: border,
-    xLines: nameAll(grid.xLines, [border.left, border.right], () => ''),
-    yLines: nameAll(grid.yLines, [border.front, border.back], line =>
-      line.at > (border.front + border.back) / 2 ? 'front ' : 'back ',
-    ),
+    xLines: nameFloorLines(sideToSide, unit.symbol),
+    yLines: nameFloorLines(frontToBack, unit.symbol),
   };
 }

@@ -4,7 +4,7 @@ import { movingCounts, STILL_STEPS, stridesOf } from '../drill/strides';
 import type { PathType } from '../drill/track';
 import { range } from '../lists';
 
-import { FollowerFinder } from './followers';
+import { Movers } from './followers';
 import type { Frames } from './frames';
 import {
   bezierControl,
@@ -58,6 +58,54 @@ function packUnevenMove(
   packSpot(packer, paths, path + counts * 2);
 }
 
+function packIfStraight(
+  packer: PositionPacker,
+  paths: SetPaths,
+  path: number,
+  waypoints: Int32Array,
+): boolean {
+  if (isEvenLine(paths, path)) {
+    packer.head('straight', LINE_FORM);
+    packSpot(packer, paths, path + paths.counts * 2);
+    return true;
+  }
+  if (looksStraight(paths, path)) {
+    packUnevenMove(packer, paths, path, 'straight', waypoints);
+    return true;
+  }
+  return false;
+}
+
+/** Adds the set that `paths` is turned to to each member's packer. */
+function packSet(
+  paths: SetPaths,
+  members: number[],
+  packers: PositionPacker[],
+  movers: Movers,
+  waypoints: Int32Array,
+): void {
+  // Curved paths wait until everybody's is loaded, since any may be their leader.
+  const curved: number[] = [];
+  movers.clear();
+  for (let slot = 0; slot < members.length; slot++) {
+    if (paths.standsStill(members[slot])) {
+      packers[slot].hold();
+      continue;
+    }
+    const path = paths.load(members[slot], slot);
+    const isStraight = packIfStraight(packers[slot], paths, path, waypoints);
+    movers.add(path, isStraight);
+    if (!isStraight) {
+      curved.push(slot);
+    }
+  }
+  for (const slot of curved) {
+    const path = paths.pathIn(slot);
+    const pathType = movers.lead(path) ? 'followLeader' : 'curve';
+    packUnevenMove(packers[slot], paths, path, pathType, waypoints);
+  }
+}
+
 /** Fits every move of one song, and gives the packed positions of each of `members`. */
 export function fitPositions(
   frames: Frames,
@@ -67,7 +115,7 @@ export function fitPositions(
 ): string[] {
   const mostCounts = Math.max(...sets.map(set => set.counts));
   const paths = new SetPaths(frames, toSteps, members.length, mostCounts);
-  const followers = new FollowerFinder(paths, members.length);
+  const movers = new Movers(paths, members.length);
   const waypoints = new Int32Array(mostCounts);
 
   paths.turnTo(firstCount, 0);
@@ -80,28 +128,8 @@ export function fitPositions(
   let stepOff = firstCount;
   for (const { counts } of sets) {
     paths.turnTo(stepOff, counts);
+    packSet(paths, members, packers, movers, waypoints);
     stepOff += counts;
-    // A curved path keeps its slot until all are known, since any may be its leader.
-    const curved: PositionPacker[] = [];
-    for (let index = 0; index < members.length; index++) {
-      const packer = packers[index];
-      const path = paths.load(members[index], curved.length);
-      if (isEvenLine(paths, path)) {
-        packer.head('straight', LINE_FORM);
-        packSpot(packer, paths, path + counts * 2);
-      } else if (looksStraight(paths, path)) {
-        packUnevenMove(packer, paths, path, 'straight', waypoints);
-      } else {
-        followers.add(curved.length);
-        curved.push(packer);
-      }
-    }
-    curved.forEach((packer, slot) => {
-      const pathType = followers.follows(slot, curved.length)
-        ? 'followLeader'
-        : 'curve';
-      packUnevenMove(packer, paths, paths.pathIn(slot), pathType, waypoints);
-    });
   }
   return packers.map(packer => packer.text());
 }
@@ -110,6 +138,7 @@ export function fitPositions(
 export function lastMovingCount(
   frames: Frames,
   toSteps: StepScale,
+  members: number[],
   afterCount: number,
 ): number | null {
   const counts = frames.frameCount - 1 - afterCount;
@@ -118,9 +147,9 @@ export function lastMovingCount(
   tail.turnTo(afterCount, counts);
 
   let last = 0;
-  for (let member = 0; member < frames.castSize; member++) {
-    tail.load(member, 0);
-    if (spots.some((value, at) => value !== spots[at % 2])) {
+  for (const member of members) {
+    if (!tail.standsStill(member)) {
+      tail.load(member, 0);
       const strides = stridesOf(
         range(0, counts).map(count => ({
           x: spots[count * 2],

@@ -101,6 +101,6 @@ export function read3da(bytes: Uint8Array): RawExport {
   const cast = readCast(section('CAST'));
   const sheet = readSheet(section('PTAB'));
   const castIds = cast.map(member => member.id);
-  const frames = readFrames(section('PAGE'), castIds);
+  const frames = readFrames(section('PAGE'), castIds, sheet.length);
   return { title, tempoBpm, firstSet, gridLines, cast, sheet, frames };
 }

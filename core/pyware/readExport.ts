@@ -76,6 +76,7 @@ export function readExport(bytes: Uint8Array): ExportedDrill {
   const endCount = lastMovingCount(
     frames,
     toSteps,
+    members,
     rows[rows.length - 1].count,
   );
   const sheetParts = partsOf(raw, rows, endCount);

@@ -1,14 +1,16 @@
 /** A file that we will not import. The message is the cause, in a director's words. */
 export class UnreadableFile extends Error {}
 
-/** The most that one export may hold. Each is far above what a real show needs. */
+/** The most that one export may hold, and for songs one upload too. Each is far above what a real show needs. */
 export const EXPORT_LIMITS = {
   performers: 2000,
   sets: 2000,
   songs: 50,
   counts: 20_000,
+  'counts in one set': 1000,
   spots: 10_000_000,
   'grid lines': 2000,
+  'major lines and hashes': 200,
   'props and text boxes': 5000,
   'prop positions': 100_000,
   'color and symbol changes': 200_000,

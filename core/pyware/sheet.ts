@@ -2,7 +2,6 @@
 import { readMeasures } from '../drill/measures';
 import type { DrillSet } from '../drill/show';
 import { firstReaching } from '../drill/timing';
-import { sum } from '../lists';
 
 import { isPicturePath } from './fileNames';
 import type { RawExport, SheetRow } from './read3da';
@@ -54,23 +53,35 @@ function numbersOf(rows: SheetRow[], firstSet: number): string[] {
   });
 }
 
+/** Each row's columns, and then the text boxes on its counts in the order in which they went up. */
 function notesOf(rows: SheetRow[], visuals: Visual[]): string[][] {
+  const notes = rows.map(() => new Set<string>());
+  let characters = 0;
+  const add = (set: number, text: string) => {
+    if (text && !notes[set].has(text)) {
+      notes[set].add(text);
+      characters += text.length;
+      checkLimit('characters of notes', characters);
+    }
+  };
+  rows.forEach((row, set) => row.notes.forEach(text => add(set, text)));
+
   const setCounts = rows.map(row => row.count);
-  const notes = rows.map(row => new Set(row.notes.filter(Boolean)));
-  const boxes = visuals.filter(({ text }) => text && !isPicturePath(text));
-  for (const { text, showings } of boxes) {
-    for (const { fromCount, toCount } of showings) {
-      const last = firstReaching(setCounts, toCount);
-      for (let set = firstReaching(setCounts, fromCount); set <= last; set++) {
-        if (fromCount <= setCounts[set]) {
-          notes[set].add(text);
-        }
-      }
+  const lastCount = setCounts[setCounts.length - 1];
+  const boxes = visuals
+    .filter(({ text }) => text && !isPicturePath(text))
+    .flatMap(({ text, showings }) =>
+      showings.map(({ fromCount, toCount }) => ({ text, fromCount, toCount })),
+    )
+    .sort((a, b) => a.fromCount - b.fromCount);
+  for (const { text, fromCount, toCount } of boxes) {
+    for (let count = fromCount; count <= Math.min(toCount, lastCount);) {
+      const set = firstReaching(setCounts, count);
+      add(set, text);
+      count = setCounts[set] + 1;
     }
   }
-  const lists = notes.map(each => [...each]);
-  checkLimit('characters of notes', sum(lists.flat().map(note => note.length)));
-  return lists;
+  return notes.map(each => [...each]);
 }
 
 /** `endCount` is the last count on which anybody moves, if that is after the last row. */
@@ -86,14 +97,14 @@ export function partsOf(
   const parts: SheetPart[] = [];
   let lastStart = 0;
   rows.forEach(({ count, measures, title }, index) => {
-    const { startMeasure, endMeasure, plain } = readMeasures(measures);
+    const { startMeasure, endMeasure, start, plain } = readMeasures(measures);
     const firstCount = index > 0 ? rows[index - 1].count : 0;
-    const startsAgain =
-      plain && lastStart > 1 && (startMeasure ?? Infinity) <= 1;
+    checkLimit('counts in one set', count - firstCount);
+    const startsAgain = plain && lastStart > 1 && (start ?? Infinity) <= 1;
     if (index === 0 || startsAgain) {
       parts.push({ firstCount, sets: [] });
     }
-    lastStart = startMeasure ?? lastStart;
+    lastStart = start ?? lastStart;
     parts[parts.length - 1].sets.push({
       number: numbers[index],
       title,

@@ -20,7 +20,7 @@ export function surfaceOf(grid: Grid): {
   const { border, stepsPerUnit, unit } = grid;
   const isFootball =
     unit.yards === 1 &&
-    (grid.yLines.some(line => line.kind === 'hash') ||
+    ([...grid.xLines, ...grid.yLines].some(line => line.kind === 'hash') ||
       border.right - border.left >= FULL_FIELD_YARDS);
   const { edges, xLines, yLines } = isFootball
     ? fieldMarkings(grid)

@@ -38,15 +38,24 @@ const byMention = <Owner>(
   },
 ];
 
-/** A lone file goes with a lone export, whatever their names. */
-const pairWithExports = <File>(
+/**
+ * The `sources` choose first, and the `others` may then claim what is left. A
+ * lone file that names none of them goes with a lone source.
+ */
+function pairWithExports<File>(
   sources: DrillExport[],
+  others: DrillExport[],
   files: File[],
   clues: Clue<DrillExport, File>[],
-) =>
-  sources.length === 1 && files.length === 1
+): Map<DrillExport, File> {
+  const chosen = pairUp(sources, files, clues);
+  const taken = new Set(chosen.values());
+  const left = files.filter(file => !taken.has(file));
+  const pairs = new Map([...chosen, ...pairUp(others, left, clues)]);
+  return pairs.size === 0 && sources.length === 1 && files.length === 1
     ? new Map([[sources[0], files[0]]])
-    : pairUp(sources, files, clues);
+    : pairs;
+}
 
 function whyUnused(file: UploadedFile): string {
   switch (file.kind) {
@@ -60,15 +69,23 @@ function whyUnused(file: UploadedFile): string {
   }
 }
 
+type Targets = {
+  /** The exports that the upload is for. */
+  exportIds: string[];
+  /** Whether the show's other exports may take a file that is named for them. */
+  othersToo?: boolean;
+  /** The designer's picture that a lone picture stands for. */
+  pictureName?: string;
+};
+
 /**
- * Gives an upload's audio and sync files to the exports with these ids, and
- * its pictures to whatever asks for them. The rest is listed as skipped.
+ * Gives an upload's audio and sync files to exports, and its pictures to
+ * whatever asks for them. The rest is listed as skipped.
  */
 export function attach(
   show: Show,
   files: UploadedFile[],
-  exportIds: string[],
-  pictureName?: string,
+  { exportIds, othersToo, pictureName }: Targets,
 ): Show {
   const ofKind = (kind: UploadedFile['kind']) =>
     files.filter(file => file.kind === kind);
@@ -86,15 +103,28 @@ export function attach(
   });
 
   const sources = show.exports.filter(source => exportIds.includes(source.id));
-  const syncs = pairWithExports(sources, syncFiles, [
+  const others = show.exports.filter(
+    source => othersToo && !sources.includes(source),
+  );
+  const syncs = pairWithExports(sources, others, syncFiles, [
     ...byExportName<Sync>(sync => withoutExtension(sync.audioName)),
     ...byExportName<Sync>(stem),
+    { wanted: source => source.audio?.name, offered: sync => sync.audioName },
   ]);
   const syncOf = (source: DrillExport) => syncs.get(source) ?? source.sync;
-  const audios = pairWithExports(sources, ofKind('audio').map(storedFile), [
-    ...byMention<DrillExport>(source => syncOf(source)?.audioName ?? ''),
-    ...byExportName(stem),
-  ]);
+  const audios = pairWithExports(
+    sources,
+    others,
+    ofKind('audio').map(storedFile),
+    [
+      ...byMention<DrillExport>(source => syncOf(source)?.audioName ?? ''),
+      ...byExportName(stem),
+      {
+        wanted: source => withoutExtension(syncOf(source)?.name ?? ''),
+        offered: stem,
+      },
+    ],
+  );
 
   const pictureFiles = ofKind('picture').map(storedFile);
   const pictures =

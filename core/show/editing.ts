@@ -122,12 +122,11 @@ export function addFiles(
   const existing = songId ? [songIn(show, songId).source] : show.exports;
   const targets =
     drills.length > 0 ? drills.map(drill => drill.source) : existing;
-  const added = attach(
-    drills.reduce(withDrill, show),
-    files,
-    targets.map(source => source.id),
+  const added = attach(drills.reduce(withDrill, show), files, {
+    exportIds: targets.map(source => source.id),
+    othersToo: !songId,
     pictureName,
-  );
+  });
   if (added.skipped.length === files.length) {
     throw new RefusedChange(
       added.skipped.slice(0, 3).join('\n') || 'There was nothing to add.',

@@ -52,9 +52,5 @@ export function importShow(
     pictures: [],
     skipped: [],
   };
-  return attach(
-    show,
-    files,
-    sources.map(source => source.id),
-  );
+  return attach(show, files, { exportIds: sources.map(source => source.id) });
 }

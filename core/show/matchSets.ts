@@ -1,5 +1,4 @@
 /** Which set of a rewrite is which set of the old drill: by formation first, and by number second. */
-import { distance } from '../drill/geometry';
 import type { Point, Surface } from '../drill/surface';
 import { spotAt } from '../drill/track';
 import { trackOf } from '../drill/unpacking';
@@ -43,28 +42,36 @@ function comparedPerformers(
   return pairs.filter((_, index) => index % stride === 0);
 }
 
+/** The share of performers who are on the same dots. A formation holds x and y for each in turn. */
+function shareInPlace(before: Float64Array, after: Float64Array): number {
+  let kept = 0;
+  for (let at = 0; at < before.length; at += 2) {
+    const dx = after[at] - before[at];
+    const dy = after[at + 1] - before[at + 1];
+    kept += Number(dx * dx + dy * dy < SAME_DOT_STEPS * SAME_DOT_STEPS);
+  }
+  return (2 * kept) / before.length;
+}
+
 /** How surely each old set is each new one by formation; 0 where the formations differ. */
 function likenesses(olds: ExportSet[], news: ExportSet[]): number[][] {
   const pairs = comparedPerformers(olds[0], news[0]);
   const { surface } = news[0].song;
   const formation = ({ song, set, setIndex }: ExportSet, side: 0 | 1) =>
-    pairs.map(pair => {
-      const track = trackOf(song.performers[pair[side]], song.sets);
-      return onSurface(
-        spotAt(track, setIndex, set.counts),
-        song.surface,
-        surface,
-      );
-    });
+    Float64Array.from(
+      pairs.flatMap(pair => {
+        const track = trackOf(song.performers[pair[side]], song.sets);
+        const dot = spotAt(track, setIndex, set.counts);
+        const { x, y } = onSurface(dot, song.surface, surface);
+        return [x, y];
+      }),
+    );
   const newFormations = news.map(each => formation(each, 1));
 
   return olds.map(old => {
     const dots = formation(old, 0);
     return news.map(({ set }, index) => {
-      const kept = dots.filter(
-        (dot, at) => distance(dot, newFormations[index][at]) < SAME_DOT_STEPS,
-      );
-      const share = kept.length / dots.length;
+      const share = shareInPlace(dots, newFormations[index]);
       // A hold repeats a formation, so the sheet tells those sets apart.
       const sheet =
         Number(set.counts === old.set.counts) * 4 +
@@ -151,6 +158,10 @@ export function matchSets(
   return matches;
 }
 
+/** The count of the file on which a set's dot is reached. */
+export const dotCount = ({ stepOff, set }: ExportSet): number =>
+  stepOff + set.counts;
+
 /** The new set nearest in counts to where an old set was, between the sets around it that stayed. */
 export function nearestSet(
   olds: ExportSet[],
@@ -158,7 +169,6 @@ export function nearestSet(
   matches: Map<number, number>,
   gone: number,
 ): number {
-  const dotCount = ({ stepOff, set }: ExportSet) => stepOff + set.counts;
   const kept = [...matches].sort(([a], [b]) => a - b);
   const [oldBefore, newBefore] = kept.filter(([old]) => old < gone).pop() ?? [
     0, 0,

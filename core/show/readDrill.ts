@@ -2,7 +2,7 @@ import { compareNaturally } from '../drill/labels';
 import type { Song } from '../drill/show';
 import { withoutExtension } from '../pyware/fileNames';
 import { readExport } from '../pyware/readExport';
-import { UnreadableFile } from '../pyware/refusal';
+import { EXPORT_LIMITS, UnreadableFile } from '../pyware/refusal';
 
 import {
   storedFile,
@@ -90,6 +90,7 @@ export function readDrills(files: UploadedFile[], newId: NewId): ReadDrill[] {
     file =>
       file.kind === 'drill' || (!isMedia(file) && /\.3da$/i.test(file.name)),
   );
+  let songCount = 0;
   const drills = meant.map(file => {
     try {
       if (file.kind !== 'drill') {
@@ -99,7 +100,14 @@ export function readDrills(files: UploadedFile[], newId: NewId): ReadDrill[] {
             : whyNotDrill(file),
         );
       }
-      return readOne(file, newId);
+      const drill = readOne(file, newId);
+      songCount += drill.songs.length;
+      if (songCount > EXPORT_LIMITS.songs) {
+        throw new UnreadableFile(
+          `It takes this upload past its limit of ${EXPORT_LIMITS.songs} songs.`,
+        );
+      }
+      return drill;
     } catch (error) {
       throw error instanceof UnreadableFile
         ? new UnreadableFile(`${file.name}: ${error.message}`)

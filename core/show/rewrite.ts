@@ -5,8 +5,10 @@ import type { Performer, Song } from '../drill/show';
 import { spotAt } from '../drill/track';
 import { trackOf } from '../drill/unpacking';
 import { range, sum, unique } from '../lists';
+import { listOf } from '../words';
 
 import { attach } from './attach';
+import { inPlaceOf, inStaffOrder, movedTempos } from './carryOver';
 import { matchSets, nearestSet, onSurface } from './matchSets';
 import { noDrillIn, readDrills, type ReadDrill } from './readDrill';
 import {
@@ -14,7 +16,6 @@ import {
   setsOfExport,
   songIn,
   withExport,
-  type DrillExport,
   type ExportSet,
   type NewId,
   type Show,
@@ -32,39 +33,6 @@ export type Rewrite = {
 
 /** Above the error of two fitted paths, and far below anything that a marcher could do. */
 const SAME_SPOT_STEPS = 0.02;
-
-/** The new drill under the old export's ids, with the titles, music and removals that staff chose. */
-function inPlaceOf(show: Show, old: DrillExport, drill: ReadDrill): ReadDrill {
-  const sameParts = old.parts.length === drill.songs.length;
-  const parts = drill.source.parts.map((part, index) => ({
-    ...part,
-    songId: old.parts.at(index)?.songId ?? part.songId,
-  }));
-  const { audioStartMs } = setsOfExport(show.songs, old)[0].song;
-  const songs = drill.songs.flatMap((song, index) => {
-    const before = show.songs.find(each => each.id === parts[index].songId);
-    const renamed = before && before.title !== old.parts[index].importedTitle;
-    return sameParts && !before
-      ? []
-      : {
-          ...song,
-          id: parts[index].songId,
-          exportId: old.id,
-          title: renamed ? before.title : song.title,
-          audioStartMs,
-        };
-  });
-  return {
-    songs,
-    source: {
-      ...drill.source,
-      id: old.id,
-      parts,
-      audio: old.audio,
-      sync: old.sync,
-    },
-  };
-}
 
 /** The sets in which a performer does anything new. `oldSets` runs beside the song's sets. */
 function changesOf(
@@ -97,36 +65,19 @@ function changesOf(
   });
 }
 
-/** A tempo starts where its set's move does, even if that move has been split in two. */
-function movedTempos(
-  old: DrillExport,
-  olds: ExportSet[],
-  news: ExportSet[],
-  successors: number[],
-) {
-  const moved = new Map<number, number>();
-  for (const { fromCount, bpm } of old.tempoChanges) {
-    const place = olds.findIndex(
-      ({ set, stepOff }) => set.counts > 0 && stepOff === fromCount,
-    );
-    if (place < 0) {
-      moved.set(fromCount, bpm);
-    } else {
-      const { set, stepOff } = news[successors[place]];
-      const asLong = stepOff + set.counts - olds[place].set.counts;
-      const inserted = news.slice(
-        (successors[place - 1] ?? -1) + 1,
-        successors[place],
-      );
-      moved.set(
-        inserted.some(each => each.stepOff === asLong) ? asLong : stepOff,
-        bpm,
-      );
-    }
-  }
-  return [...moved]
-    .sort(([a], [b]) => a - b)
-    .map(([fromCount, bpm]) => ({ fromCount, bpm }));
+/** Made-up labels go by cast order, so one more or fewer passes the rest on to other people. */
+function madeUpLabelNotices(before: Song, after: Song): string[] {
+  const [were, are] = [before, after].map(song =>
+    song.performers.flatMap(each =>
+      each.labelOrigin === 'cast' ? [] : each.label,
+    ),
+  );
+  const kept = are.filter(label => were.includes(label));
+  return kept.length > 0 && kept.length < Math.max(were.length, are.length)
+    ? [
+        `The blank or repeated labels have changed, so ${listOf(kept)} may now be somebody else. Check who is linked.`,
+      ]
+    : [];
 }
 
 function theOneDrill(files: UploadedFile[], newId: NewId): ReadDrill {
@@ -200,27 +151,14 @@ export function rewriteSong(
     };
   });
 
-  // Each song keeps its place in staff's order, and new parts follow the last of them.
-  const lastOld = show.songs.filter(song => song.exportId === old.id).pop();
-  const newParts = songs.filter(
-    song => !show.songs.some(each => each.id === song.id),
-  );
-  const ordered = show.songs.flatMap(song =>
-    song.exportId === old.id
-      ? [
-          ...songs.filter(each => each.id === song.id),
-          ...(song === lastOld ? newParts : []),
-        ]
-      : song,
-  );
   const source = {
     ...drill.source,
-    tempoChanges: movedTempos(old, olds, news, successors),
+    tempoChanges: movedTempos(old, olds, news, matches),
   };
   const rewritten = attach(
-    withExport({ ...show, songs: ordered }, source),
+    withExport({ ...show, songs: inStaffOrder(show, songs) }, source),
     files,
-    [old.id],
+    { exportIds: [old.id] },
   );
 
   const settled = songIn(rewritten, songs[0].id).source;
@@ -262,6 +200,7 @@ export function rewriteSong(
       notices: unique([
         ...rewritten.skipped,
         ...lengthNotice,
+        ...madeUpLabelNotices(olds[0].song, news[0].song),
         ...exportNotices(rewritten, settled),
       ]),
     },

@@ -30,7 +30,12 @@ export const backdropOf = (
         performer,
         start: spotAt(unpack(performer.positions, song.sets.slice(0, 1)), 0, 0),
       }))
-      .sort((a, b) => b.start.x - a.start.x || b.start.y - a.start.y)
+      .sort(
+        (a, b) =>
+          b.start.x - a.start.x ||
+          b.start.y - a.start.y ||
+          (a.performer.positions < b.performer.positions ? -1 : 1),
+      )
       .map(
         ({ performer: { symbol, color, restyles, positions, section } }) => ({
           symbol,

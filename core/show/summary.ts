@@ -1,5 +1,5 @@
 import type { ShowSummary } from '../contract/showEditing';
-import { compareNaturally, findByLabel } from '../drill/labels';
+import { compareNaturally } from '../drill/labels';
 import { measureSpanText } from '../drill/measures';
 import type { Song } from '../drill/show';
 import { unique } from '../lists';
@@ -63,9 +63,7 @@ function absenceNotices(songs: Song[]): string[] {
   );
   return songs.flatMap(song => {
     const own = new Set(song.performers.map(each => each.label));
-    const absent = labels.filter(
-      label => !own.has(label) && !findByLabel(song.performers, label),
-    );
+    const absent = labels.filter(label => !own.has(label));
     return absent.length > 0
       ? `${song.title}: In other songs but not this one: ${listOf(absent.sort(compareNaturally), 40)}.`
       : [];
