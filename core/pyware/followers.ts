@@ -18,7 +18,7 @@ const LEAST_INTERVAL_STEPS = 0.5;
 /** The least share of a move that must lie on the leader's path. */
 const LEAST_SHARE = 1 / 3;
 /** Bounds the work on a file that crowds its whole cast onto one patch. */
-const MOST_LEADERS_TRIED = 200;
+const MOST_LEADERS_TRIED = 300;
 
 function gap(spots: Float64Array, a: number, b: number): number {
   const dx = spots[b] - spots[a];
@@ -103,7 +103,7 @@ function endsOnLine(
   return squaredGap <= BESIDE_LINE_STEPS * BESIDE_LINE_STEPS;
 }
 
-/** The middle of a path along one axis, and how far from there a spot on it may lie. */
+/** Between which values along one axis a spot on a path may lie. */
 function extentOf({ spots, counts }: SetPaths, first: number) {
   let least = Infinity;
   let most = -Infinity;
@@ -111,19 +111,26 @@ function extentOf({ spots, counts }: SetPaths, first: number) {
     least = Math.min(least, spots[at]);
     most = Math.max(most, spots[at]);
   }
-  return {
-    middle: (least + most) / 2,
-    reach: (most - least) / 2 + WIDEST_CUT_STEPS,
-  };
+  return { least: least - WIDEST_CUT_STEPS, most: most + WIDEST_CUT_STEPS };
 }
 
-/** Everybody who moves in one set, any of whom may be a leader. */
+const STRIPS = 80;
+const STRIP_STEPS = 2;
+
+/** The strip of the surface that an x lies in. The outer two take whatever is beyond them. */
+const stripOf = (x: number) =>
+  Math.max(0, Math.min(STRIPS - 1, (x / STRIP_STEPS) | 0));
+
+/**
+ * Everybody who moves in one set, any of whom may be a leader. They are chained
+ * by the strip in which they start, so that a path looks only at those near it.
+ */
 export class Movers {
   private total = 0;
   private readonly places: Int32Array;
   private readonly straight: Uint8Array;
-  /** Kept side by side, since every curved path looks through them all. */
-  private readonly starts: Float64Array;
+  private readonly firstInStrip = new Int32Array(STRIPS);
+  private readonly nextInStrip: Int32Array;
 
   constructor(
     private readonly paths: SetPaths,
@@ -131,40 +138,47 @@ export class Movers {
   ) {
     this.places = new Int32Array(castSize);
     this.straight = new Uint8Array(castSize);
-    this.starts = new Float64Array(castSize * 2);
+    this.nextInStrip = new Int32Array(castSize);
   }
 
+  /** Begins a set. */
   clear(): void {
     this.total = 0;
+    this.firstInStrip.fill(-1);
   }
 
   add(path: number, isStraight: boolean): void {
     const mover = this.total++;
+    const strip = stripOf(this.paths.spots[path]);
     this.places[mover] = path;
     this.straight[mover] = isStraight ? 1 : 0;
-    this.starts[mover * 2] = this.paths.spots[path];
-    this.starts[mover * 2 + 1] = this.paths.spots[path + 1];
+    this.nextInStrip[mover] = this.firstInStrip[strip];
+    this.firstInStrip[strip] = mover;
   }
 
   /** Whether a curved path retraces any of theirs. */
   lead(path: number): boolean {
-    const { paths, places, straight, starts, total } = this;
-    const { middle: x, reach: reachX } = extentOf(paths, path);
-    const { middle: y, reach: reachY } = extentOf(paths, path + 1);
-    // The leader is most often next in the cast, so the search starts there.
-    let mover = Math.max(0, places.indexOf(path) - 1);
-    for (let left = total, tries = MOST_LEADERS_TRIED; left && tries; left--) {
-      if (
-        Math.abs(starts[mover * 2] - x) <= reachX &&
-        Math.abs(starts[mover * 2 + 1] - y) <= reachY &&
-        (!straight[mover] || endsOnLine(paths, path, places[mover]))
-      ) {
-        if (retraces(paths, path, places[mover])) {
-          return true;
+    const { paths, places, straight, firstInStrip, nextInStrip } = this;
+    const across = extentOf(paths, path);
+    const { least, most } = extentOf(paths, path + 1);
+    const lastStrip = stripOf(across.most);
+    let tries = MOST_LEADERS_TRIED;
+    for (let strip = stripOf(across.least); strip <= lastStrip; strip++) {
+      let mover = firstInStrip[strip];
+      for (; mover >= 0 && tries > 0; mover = nextInStrip[mover]) {
+        const other = places[mover];
+        const y = paths.spots[other + 1];
+        if (
+          y >= least &&
+          y <= most &&
+          (!straight[mover] || endsOnLine(paths, path, other))
+        ) {
+          if (retraces(paths, path, other)) {
+            return true;
+          }
+          tries--;
         }
-        tries--;
       }
-      mover = mover + 1 < total ? mover + 1 : 0;
     }
     return false;
   }
