@@ -66,8 +66,8 @@ test('a pinch zooms about the fingers, a drag pans, and a double tap fits', asyn
     gap(fitted.F1, fitted.T2) * 1.5,
   );
 
-  await fingers.drag(zoomed.F1, shifted(zoomed.F1, 160));
-  expect((await field.dots()).F1.x - zoomed.F1.x).toBeGreaterThan(100);
+  await fingers.drag(zoomed.F1, shifted(zoomed.F1, 0, 160));
+  expect((await field.dots()).F1.y - zoomed.F1.y).toBeGreaterThan(100);
 
   const middle = await centerOf(phone.part('field'));
   await phone.stopClock();

@@ -128,8 +128,9 @@ test('perspective, wording, grid lines and keep-awake take effect', async ({
   );
 
   await phone.sees('Side 1: 4 steps from 40, toward 45', 'Director side');
-  const { B8, T10 } = await phone.field.dots();
-  expect(B8.x, 'side 2 is on the right').toBeGreaterThan(T10.x);
+  const here = await phone.field.placeOf('dot-mark');
+  const next = await phone.field.placeOf('next-mark');
+  expect(next.y, 'backfield is up').toBeLessThan(here.y);
   await expect(phone.field.marks('step-grid')).toHaveCount(0);
   await expect(body).not.toHaveAttribute('data-awake');
 });

@@ -3,8 +3,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { CAST } from './drill';
 import { centerOf, shifted, type Point } from './Fingers';
 
-/** Two performers who never move, by whom the field is measured at any zoom and from either side. */
-const [ORIGIN, FAR] = CAST.filter(({ label }) => ['T10', 'B8'].includes(label));
+/** Those who never move, from side 1 to side 2. Any two in view give the field's scale and direction. */
+const STILL = CAST.filter(({ label }) => !['T3', 'B7'].includes(label)).sort(
+  (a, b) => a.start[0] - b.start[0],
+);
 
 /** Reads the field as it is drawn. Points are the screen's. */
 export class Field {
@@ -18,18 +20,20 @@ export class Field {
   /** Where a mark is, once the drawing has come to rest. */
   placeOf = (testId: string) => this.atRest(() => centerOf(this.marks(testId)));
 
-  /** Everybody on the field by label, once the drawing has come to rest. Dots are told apart by color. */
+  /** Everybody in view by label, once the drawing has come to rest. Dots are told apart by color. */
   dots = (): Promise<Record<string, Point>> =>
     this.atRest(async () => {
       await expect(this.marks('x-line-name').first()).toBeAttached();
       const colored = await this.marks('dots').evaluateAll(
         (paths: SVGPathElement[]) =>
-          paths.map(path => {
-            const { x, y } = DOMPoint.fromPoint(path.getBBox()).matrixTransform(
-              path.getScreenCTM() ?? undefined,
-            );
-            return { color: path.getAttribute('stroke'), x, y };
-          }),
+          paths
+            .filter(path => path.getAttribute('d'))
+            .map(path => {
+              const { x, y } = DOMPoint.fromPoint(
+                path.getBBox(),
+              ).matrixTransform(path.getScreenCTM() ?? undefined);
+              return { color: path.getAttribute('stroke'), x, y };
+            }),
       );
       const own = await this.marks('own-mark').evaluateAll(marks =>
         marks.map(mark => {
@@ -50,12 +54,8 @@ export class Field {
 
   /** The point of the screen that shows a spot of the drill. */
   async pointAt(x: number, y: number): Promise<Point> {
-    const { origin, step } = await this.survey();
-    return shifted(
-      origin,
-      (x - ORIGIN.start[0]) * step,
-      (ORIGIN.start[1] - y) * step,
-    );
+    const { at, start, step } = await this.survey();
+    return shifted(at, (x - start[0]) * step, (start[1] - y) * step);
   }
 
   stepDp = async () => Math.abs((await this.survey()).step);
@@ -83,10 +83,13 @@ export class Field {
 
   private async survey() {
     const dots = await this.dots();
-    const origin = dots[ORIGIN.label];
+    const [first, ...others] = STILL.filter(({ label }) => label in dots).map(
+      ({ label, start }) => ({ start, at: dots[label] }),
+    );
+    const last = others[others.length - 1];
     return {
-      origin,
-      step: (dots[FAR.label].x - origin.x) / (FAR.start[0] - ORIGIN.start[0]),
+      ...first,
+      step: (last.at.x - first.at.x) / (last.start[0] - first.start[0]),
     };
   }
 
