@@ -102,6 +102,13 @@ onEachStore(server => {
     expect((await ownSong()).performers).toEqual([]);
   });
 
+  test('a link that would slide to another spelling is reported', async () => {
+    const { brokenLinks } = await rewrite(
+      drill({ labels: ['T9', 't3', 'B7'] }),
+    );
+    expect(brokenLinks).toEqual([{ label: 'T3', member: 'Ana' }]);
+  });
+
   test('an identical file marks nothing as changed', async () => {
     expect(await rewrite(drill())).toMatchObject({
       setsAdded: [],

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 
 import type { Member } from '@core/contract/members';
 import type { RewritePreview, ShowSummary } from '@core/contract/showEditing';
-import { findByLabel } from '@core/drill/labels';
+import { performersByLabel } from '@core/drill/labels';
 import { filesOf, songIn, type Show } from '@core/show/show';
 
 import { changeEnsemble, drillFileFor, type Actor } from '../access';
@@ -27,13 +27,15 @@ function brokenLinks(
   before: Show,
   after: Show,
 ): RewritePreview['brokenLinks'] {
-  const casts = (show: Show, label: string) =>
-    show.songs.some(
-      song => song.exportId === exportId && findByLabel(song.performers, label),
-    );
+  // A link to "t1" would slide to T1 once t1 is gone, so it is the spelling that must stay.
+  const linked = ({ songs }: Show, label: string) =>
+    performersByLabel(songs, label)[
+      songs.findIndex(song => song.exportId === exportId)
+    ]?.label;
   return members.flatMap(member => {
     const label = member.performerLabel;
-    return label && casts(before, label) && !casts(after, label)
+    const was = label && linked(before, label);
+    return was && was !== linked(after, label)
       ? { label, member: nameOf(member) }
       : [];
   });
