@@ -15,12 +15,14 @@ export function useLibrary() {
   const { drillFiles } = useStanding();
   const holdings = useObserved(drill.holdings);
   const uploader = useUploader();
+  const [uploadingId, setUploadingId] = useState<string>();
   const [refreshing, setRefreshing] = useState(false);
 
   /** With the id of a failed or unfinished upload, the new one takes its place. */
   const addFile = (retriedId?: string) =>
     uploader.pickAndSend(async (upload, names) => {
       const id = retriedId ?? newId();
+      setUploadingId(id);
       const title = withoutExtension(
         names.find(name => /\.(3d.|zip)$/i.test(name)) ?? names[0],
       );
@@ -39,7 +41,10 @@ export function useLibrary() {
     });
 
   return {
-    shows: drillFiles.map(file => ({ file, holding: holdings[file.id] ?? {} })),
+    // An upload that is still running has its own panel, and is not yet an unfinished one.
+    shows: drillFiles
+      .filter(file => !(uploader.sending && file.id === uploadingId))
+      .map(file => ({ file, holding: holdings[file.id] ?? {} })),
     uploader,
     addFile,
     deleteShow: (id: string) => andSync(api.deleteShow(id)),

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useGo } from '@/navigation/useGo';
 import {
@@ -10,6 +10,7 @@ import type { DraftPhoto } from '@/services/notes/notebook';
 import { useApp } from '@/store/AppContext';
 import { useShow } from '@/store/ShowContext';
 import { useWorkspace } from '@/store/WorkspaceContext';
+import { showFailure } from '@/utils/banner';
 import { LIMITS } from '@core/contract/limits';
 
 import { useCurrentSet } from './usePlayback';
@@ -68,18 +69,25 @@ export function useNoteEditor(noteId: string | undefined) {
     }
   });
 
-  const saving = useTask(async () => {
-    const diagram = strokes.length > 0 ? { strokes } : null;
-    await notes.save({
+  const empty = !text.trim() && photos.length === 0 && strokes.length === 0;
+  const store = () =>
+    notes.save({
       id: noteId,
       drillFileId: show.id,
       setId: first.setId,
       text: text.trim(),
       photos,
-      diagram,
+      diagram: strokes.length > 0 ? { strokes } : null,
     });
-    setStep('done');
+  const saving = useTask(() => store().then(() => setStep('done')));
+
+  // A sign-out or a change of role can close the editor without asking.
+  const rescue = useEffectEvent(() => {
+    if (changed && !empty && step !== 'done' && !saving.busy) {
+      store().catch(showFailure);
+    }
   });
+  useEffect(() => () => rescue(), []);
 
   return {
     set,
@@ -96,7 +104,7 @@ export function useNoteEditor(noteId: string | undefined) {
     setStrokes,
     step,
     goTo: (next: typeof step) => setStep(now => (now === 'done' ? now : next)),
-    empty: !text.trim() && photos.length === 0 && strokes.length === 0,
+    empty,
     saving,
     problem: saving.problem ?? adding.problem,
     remove: async () => {

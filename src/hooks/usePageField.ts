@@ -1,20 +1,18 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 
-import { tapped } from '@/components/field/crowd';
+import type { FieldControls } from '@/components/drill/FieldStage';
+import { spotAtSongCount, tapped } from '@/components/field/crowd';
 import { pageFrame } from '@/components/field/frames';
 import { project, type Lens } from '@/components/field/lens';
-import { useCamera } from '@/components/field/useCamera';
 import { useShow } from '@/store/ShowContext';
 import type { Point } from '@core/drill/surface';
-import { locate } from '@core/drill/timing';
-import { spotAt } from '@core/drill/track';
 
 import type { CurrentSet } from './usePlayback';
 import { useScene } from './useScene';
 
 /** A field framed on one page's paths. A tap goes to a count of the path, or opens a neighbor's page. */
 export function usePageField(current: CurrentSet, detail: 'book' | 'move') {
-  const { player, pick, perspective } = useShow();
+  const { player, pick } = useShow();
   const { song, songIndex, setIndex, page } = current;
   const scene = useScene(current);
   const frame = useMemo(
@@ -24,10 +22,10 @@ export function usePageField(current: CurrentSet, detail: 'book' | 'move') {
         : song.surface.border,
     [song, page, detail],
   );
-  const camera = useCamera(song.surface, perspective, frame);
+  const controls = useRef<FieldControls>(null);
 
   function onTap(tap: Point, lens: Lens) {
-    const now = locate(scene.setCounts, scene.songCount.get());
+    const now = scene.songCount.get();
     const counts = (page?.move.spots ?? []).map((spot, count) => ({
       at: project(lens, spot),
       open: () => {
@@ -36,12 +34,12 @@ export function usePageField(current: CurrentSet, detail: 'book' | 'move') {
       },
     }));
     const neighbors = scene.neighbors.map(({ track, performer }) => ({
-      at: project(lens, spotAt(track, now.setIndex, now.count)),
+      at: project(lens, spotAtSongCount(track, scene.setCounts, now)),
       open: () => performer && pick?.(performer),
     }));
     // Where a hold ends the move, the dot means the set and not the count of getting there.
     tapped(tap, [...counts.slice(-1), ...counts, ...neighbors])?.open();
   }
 
-  return { scene, camera, detail, onTap, onFit: camera.reframe };
+  return { scene, frame, subject: page, controls, detail, onTap };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import type { Playback } from '@/services/player/Player';
 import { useShow } from '@/store/ShowContext';
@@ -18,11 +18,26 @@ export function usePlayback<Value>(
   );
 }
 
+/** Like `usePlayback`, but it waits for a scrub to end. It is for whatever costs too much to draw under a moving finger. */
+function useSettledPlayback<Value>(
+  select: (playback: Playback) => Value,
+): Value {
+  const { state } = useShow().player;
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      state.subscribe(() => state.get().scrubbing || listener()),
+    [state],
+  );
+  return useSyncExternalStore(useIsFocused() ? subscribe : never, () =>
+    select(state.get()),
+  );
+}
+
 /** The song and set that the show is on, with the selected performer's page for it. */
 export function useCurrentSet() {
   const { show, performers } = useShow();
   const songIndex = usePlayback(playback => playback.songIndex);
-  const setIndex = usePlayback(playback => playback.setIndex);
+  const setIndex = useSettledPlayback(playback => playback.setIndex);
   return useMemo(() => {
     const song = show.songs[songIndex];
     const performer = performers[songIndex];

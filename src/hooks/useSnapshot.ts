@@ -3,8 +3,6 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { pageFrame } from '@/components/field/frames';
 import { atLeast, cornersOf } from '@/components/field/lens';
-import { useCamera } from '@/components/field/useCamera';
-import { useShow } from '@/store/ShowContext';
 import type { Stroke } from '@core/contract/notes';
 import { boundsOf } from '@core/drill/geometry';
 
@@ -29,6 +27,5 @@ export function useSnapshot(strokes: Stroke[]) {
       ...strokes.flatMap(stroke => stroke.points.map(([x, y]) => ({ x, y }))),
     ]);
   }, [song, page, strokes]);
-  const camera = useCamera(song.surface, useShow().perspective, frame);
-  return { camera, scene: { ...scene, songCount, count: set.counts } };
+  return { frame, scene: { ...scene, songCount, count: set.counts } };
 }

@@ -2,7 +2,7 @@ import { v4 as newId } from 'uuid';
 
 import { useGo } from '@/navigation/useGo';
 import { useWorkspace } from '@/store/WorkspaceContext';
-import { showFailure } from '@/utils/banner';
+import { showBanner, showFailure } from '@/utils/banner';
 import { LIMITS } from '@core/contract/limits';
 import {
   DEFAULT_VIEW,
@@ -43,7 +43,10 @@ export function useViews() {
     full: views.length >= LIMITS.viewsPerUser,
     save,
     create: () => add(DEFAULT_VIEW, 'View'),
-    duplicate: (view: CustomView) => add(view, view.name),
+    duplicate: (view: CustomView) => {
+      add(view, view.name);
+      showBanner('You are now editing the copy');
+    },
     rename: (view: CustomView, name: string) =>
       settings.saveView({ ...view, name }),
     remove: (view: CustomView) => {

@@ -1,24 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Scene } from '@/hooks/useScene';
+import { useSteady } from '@/hooks/useSteady';
 import { useShow } from '@/store/ShowContext';
-import { corner, size, space } from '@/theme/theme';
+import { corner } from '@/theme/theme';
 import { makeStyles } from '@/theme/useColors';
-import { SIDE_NAMES } from '@/utils/sideNames';
+import type { Track } from '@core/drill/track';
 
+import { FieldGestures, type FieldHandlers } from '../field/FieldGestures';
 import { FieldScene } from '../field/FieldScene';
+import { moveCamera } from '../field/lens';
 import type { PathDetail } from '../field/pathLayout';
-import type { FieldCamera } from '../field/useCamera';
-import {
-  useFieldGestures,
-  type FieldHandlers,
-} from '../field/useFieldGestures';
-import { Glyph, type GlyphName } from '../Glyph';
-import { Tappable } from '../Tappable';
-import { Text, TextScale } from '../Text';
+import { useCamera, type Shot } from '../field/useCamera';
+import { useFollowing } from '../field/useFollowing';
+import { Measured } from '../Measured';
+
+import { FieldTool, FieldTools } from './FieldTools';
 
 export const useStageStyles = makeStyles(colors => ({
   stage: {
@@ -30,120 +29,88 @@ export const useStageStyles = makeStyles(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.offField,
   },
-  canvas: { position: 'absolute', width: '100%', height: '100%' },
-  tools: {
-    alignSelf: 'flex-end',
-    marginRight: space.xs,
-    flexDirection: 'row',
-    pointerEvents: 'box-none',
-  },
-  tool: { height: size.control, paddingHorizontal: 2, paddingTop: 6 },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    height: 30,
-    paddingHorizontal: space.sm + 2,
-    borderWidth: 1,
-    borderRadius: corner.round,
-    borderColor: colors.outline,
-    backgroundColor: colors.panel,
-  },
-  on: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));
 
-type ToolProps = {
-  face: string;
-  label?: string;
-  glyph: GlyphName;
-  on?: boolean;
-  onPress: () => void;
-};
+/** What buttons can do to a field in place of its gestures. */
+export type FieldControls = { zoomBy: (zoom: number) => void; fit: () => void };
 
-/** A small button that lies on the field. */
-export const FieldTool = memo(
-  ({ face, label = face, glyph, on, onPress }: ToolProps) => {
-    const styles = useStageStyles();
-    const tone = on ? 'ground' : 'ink';
-    return (
-      <Tappable
-        aria-label={label}
-        role={on === undefined ? 'button' : 'switch'}
-        aria-checked={on}
-        onPress={onPress}
-        style={styles.tool}
-      >
-        <View style={[styles.pill, on && styles.on]}>
-          <Glyph name={glyph} size={15} tone={tone} />
-          <TextScale value={0.9}>
-            <Text kind="smallStrong" tone={tone} allowFontScaling={false}>
-              {face}
-            </Text>
-          </TextScale>
-        </View>
-      </Tappable>
-    );
-  },
-);
+type Props = Pick<FieldHandlers, 'onTap'> &
+  Partial<FieldHandlers> &
+  Pick<Shot, 'frame' | 'subject'> & {
+    scene: Scene;
+    detail: PathDetail;
+    controls: Ref<FieldControls>;
+    followed?: Track | null;
+    tools?: ReactNode;
+    /** Lies over the top of the field. */
+    children?: ReactNode;
+  };
 
-/** Names the side that a field is seen from, and flips it. */
-export const SideTool = memo(() => {
-  const { perspective, flip } = useShow();
-  const side = SIDE_NAMES[perspective];
-  return (
-    <FieldTool
-      face={side}
-      label={`${side}. Flip`}
-      glyph="flip"
-      onPress={flip}
-    />
-  );
-});
-
-export type StageProps = FieldHandlers & {
-  scene: Scene;
-  camera: FieldCamera;
-  detail: PathDetail;
-  tools?: ReactNode;
-  /** Lies over the field. */
-  children?: ReactNode;
-};
-
-/** A field that can be pinched, dragged, tapped and turned around. */
-export function FieldStage({
-  scene,
-  camera,
-  detail,
-  tools,
-  children,
-  ...handlers
-}: StageProps) {
-  const styles = useStageStyles();
-  const gesture = useFieldGestures(camera, handlers);
+function FieldWindow(props: Props & Pick<Shot, 'width' | 'height'>) {
+  const { scene, detail, width, height, followed = null } = props;
+  const camera = useCamera({
+    ...props,
+    surface: scene.song.surface,
+    perspective: useShow().perspective,
+  });
+  const { rig } = camera;
   const focused = useIsFocused();
+  const onTap = useSteady(props.onTap);
+  const onDrag = useSteady(props.onDrag);
+  const fit = useSteady(() => {
+    props.onFit?.();
+    rig.reframe();
+  });
+  useFollowing(rig, followed, scene);
+
+  useImperativeHandle(props.controls, () => ({
+    fit,
+    zoomBy: zoom => {
+      const { viewport, reach } = rig.liveStance.get();
+      const to = moveCamera(rig.live.get(), viewport, reach, {
+        about: { x: width / 2, y: height / 2 },
+        zoom,
+        slide: { x: 0, y: 0 },
+      });
+      rig.live.set(to);
+      rig.rest(to);
+    },
+  }));
+
   return (
-    <View style={styles.stage}>
-      <GestureDetector gesture={gesture}>
-        <View
-          testID="field"
-          role="img"
-          aria-label="The field"
-          collapsable={false}
-          onLayout={camera.onLayout}
-          style={styles.canvas}
-        >
-          {/* A field under another screen would go on drawing every frame. */}
-          {focused && <FieldScene {...scene} camera={camera} detail={detail} />}
-        </View>
-      </GestureDetector>
-      {children}
-      <View style={styles.tools}>
-        {!camera.isFramed && (
-          <FieldTool face="Fit" glyph="fit" onPress={handlers.onFit} />
-        )}
-        {tools}
-        <SideTool />
+    <>
+      <View
+        testID="field"
+        role="img"
+        aria-label="The field"
+        style={StyleSheet.absoluteFill}
+      >
+        {/* A field under another screen would go on drawing every frame. */}
+        {focused && <FieldScene {...scene} camera={camera} detail={detail} />}
+        <FieldGestures
+          rig={rig}
+          onTap={onTap}
+          onFit={fit}
+          onDrag={onDrag}
+          onFlick={props.onFlick}
+        />
       </View>
-    </View>
+      {props.children}
+      <FieldTools>
+        {!camera.isFramed && <FieldTool face="Fit" glyph="fit" onPress={fit} />}
+        {props.tools}
+      </FieldTools>
+    </>
   );
 }
+
+/** A field that can be pinched, dragged, tapped and turned around. */
+export const FieldStage = (props: Props) => (
+  <View style={useStageStyles().stage}>
+    <Measured>
+      {(width, height) => (
+        <FieldWindow {...props} width={width} height={height} />
+      )}
+    </Measured>
+  </View>
+);

@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import type { RefObject } from 'react';
 
 import { usePlayback } from '@/hooks/usePlayback';
 import { useGo } from '@/navigation/useGo';
@@ -11,11 +12,11 @@ import { Row } from '../Stack';
 import { Tile, Tiles } from '../Tiles';
 
 import type { TrayName } from './DrillTray';
+import type { FieldControls } from './FieldStage';
 
 /** A button for each gesture on the field. */
 export type FieldActions = {
-  zoomBy: (zoom: number) => void;
-  fit: () => void;
+  controls: RefObject<FieldControls | null>;
   follow?: () => void;
 };
 
@@ -111,19 +112,19 @@ export function MoreMenu({
             grow
             label="Zoom out"
             glyph="zoomOut"
-            onPress={() => fieldActions.zoomBy(1 / ZOOM)}
+            onPress={() => fieldActions.controls.current?.zoomBy(1 / ZOOM)}
           />
           <RoundButton
             grow
             label="Zoom in"
             glyph="zoomIn"
-            onPress={() => fieldActions.zoomBy(ZOOM)}
+            onPress={() => fieldActions.controls.current?.zoomBy(ZOOM)}
           />
           <ActionButton
             grow
             label="Fit"
             look="plain"
-            onPress={closing(fieldActions.fit)}
+            onPress={closing(() => fieldActions.controls.current?.fit())}
           />
           {fieldActions.follow && (
             <ActionButton

@@ -3,9 +3,9 @@ import { Text, type StyleProp, type TextStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { makeStyles } from '@/theme/useColors';
-import { locate } from '@core/drill/timing';
-import { spotAt, type Track } from '@core/drill/track';
+import type { Track } from '@core/drill/track';
 
+import { spotAtSongCount } from './crowd';
 import { useLive } from './fieldContext';
 import { project } from './lens';
 import type { Caption } from './nameLayout';
@@ -50,8 +50,10 @@ type RidingProps = {
 function Riding({ track, style, ...rest }: RidingProps) {
   const { liveLens, songCount, setCounts } = useLive();
   const carried = useAnimatedStyle(() => {
-    const { setIndex, count } = locate(setCounts, songCount.get());
-    const { x, y } = project(liveLens.get(), spotAt(track, setIndex, count));
+    const { x, y } = project(
+      liveLens.get(),
+      spotAtSongCount(track, setCounts, songCount.get()),
+    );
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   return (

@@ -38,14 +38,23 @@ const DotsOfColor = memo(
     const drawn = useAnimatedProps(() => {
       const lens = liveLens.get();
       const { setIndex, count } = locate(setCounts, songCount.get());
+      const sizeDp = dotSizeDp(lens, scale);
       let d = '';
       for (let index = 0; index < tracks.length; index++) {
         const spot = spotAt(tracks[index], setIndex, count);
-        const x = Math.round((lens.originX + spot.x * lens.stepX) * TENTHS);
-        const y = Math.round((lens.originY + spot.y * lens.stepY) * TENTHS);
-        d += 'M' + x + ' ' + y + 'h1';
+        const x = lens.originX + spot.x * lens.stepX;
+        const y = lens.originY + spot.y * lens.stepY;
+        if (
+          x > -sizeDp &&
+          y > -sizeDp &&
+          x < lens.width + sizeDp &&
+          y < lens.height + sizeDp
+        ) {
+          d +=
+            'M' + Math.round(x * TENTHS) + ' ' + Math.round(y * TENTHS) + 'h1';
+        }
       }
-      return { d, strokeWidth: dotSizeDp(lens, scale) * TENTHS };
+      return { d, strokeWidth: sizeDp * TENTHS };
     });
     return (
       <AnimatedPath

@@ -69,7 +69,8 @@ export const FieldScene = memo((props: SceneProps) => {
     view,
     mediaUris,
   } = props;
-  const { lens, viewport, liveLens, settled } = camera;
+  const { lens, viewport, settled } = camera;
+  const { liveLens } = camera.rig;
   const { width, height } = viewport;
   const { symbolScale } = view;
   const { counts } = song.sets[setIndex];
@@ -86,13 +87,13 @@ export const FieldScene = memo((props: SceneProps) => {
     () => ({ liveLens, songCount, setCounts }),
     [liveLens, songCount, setCounts],
   );
-  const drawsPaths = count !== 'scrubbing';
+  const scrubbing = count === 'scrubbing';
   const paths = useMemo(
     () =>
-      page && drawsPaths
+      page && !scrubbing
         ? layOutPaths(page, detail, lens, viewport, pathScale)
         : null,
-    [page, drawsPaths, detail, lens, viewport, pathScale],
+    [page, scrubbing, detail, lens, viewport, pathScale],
   );
 
   const ownBox = useMemo(
@@ -134,10 +135,9 @@ export const FieldScene = memo((props: SceneProps) => {
   );
 
   const shapes = useMemo(() => {
-    const [first, last] = [
-      stepOffCount(setCounts, setIndex),
-      setCounts[setIndex] + 1,
-    ];
+    const [first, last] = scrubbing
+      ? [0, Infinity]
+      : [stepOffCount(setCounts, setIndex), setCounts[setIndex] + 1];
     return shapesOf(song.surface).map(
       (shape, index) =>
         shape.placements.some(
@@ -150,7 +150,7 @@ export const FieldScene = memo((props: SceneProps) => {
           />
         ),
     );
-  }, [song, setCounts, setIndex, mediaUris]);
+  }, [song, setCounts, setIndex, scrubbing, mediaUris]);
 
   return width === 0 ? null : (
     <View aria-hidden style={[styles.scene, { width, height }]}>

@@ -33,13 +33,13 @@ export function StillLayer({ children }: { children: ReactNode }) {
       transform: [
         { translateX: originX },
         { translateY: originY },
-        { scale: stepX / UNIT_DP },
+        { scale: Math.abs(stepX) / UNIT_DP },
       ],
     };
   });
   const fromDrawn = {
     transform: [
-      { scale: UNIT_DP / lens.stepX },
+      { scale: UNIT_DP / Math.abs(lens.stepX) },
       { translateX: -lens.originX },
       { translateY: -lens.originY },
     ],

@@ -3,6 +3,7 @@ import type { CustomView } from '@core/contract/settings';
 import { distance } from '@core/drill/geometry';
 import type { Dot, Performer, Song } from '@core/drill/show';
 import type { Point } from '@core/drill/surface';
+import { locate } from '@core/drill/timing';
 import { spotAt, type Track } from '@core/drill/track';
 import { trackOf } from '@core/drill/unpacking';
 
@@ -70,6 +71,16 @@ export function neighborsOf(
       .map(each => neighbor(each, each)),
     ...backdrop.filter(dot => shows(dot.inSection)).map(dot => neighbor(dot)),
   ];
+}
+
+export function spotAtSongCount(
+  track: Track,
+  setCounts: number[],
+  songCount: number,
+) {
+  'worklet';
+  const { setIndex, count } = locate(setCounts, songCount);
+  return spotAt(track, setIndex, count);
 }
 
 /** The `most` who stand nearest to `own` on a count. */

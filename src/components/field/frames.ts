@@ -6,9 +6,10 @@ import {
 import { boundsOf } from '@core/drill/geometry';
 import type { Page } from '@core/drill/page';
 import type { Bounds, Surface } from '@core/drill/surface';
+import { locate } from '@core/drill/timing';
 import { spotAt, type Track } from '@core/drill/track';
 
-import { atLeast } from './lens';
+import { atLeast, cornersOf } from './lens';
 
 /** A page's paths, with the two lines that its coordinate is measured from. */
 export function pageFrame(
@@ -30,17 +31,15 @@ export function pageFrame(
   );
 }
 
-/** Everybody through the move into a set. */
-export const formFrame = (
+/** Everybody, on each of these song counts. */
+export function formFrame(
   tracks: Track[],
-  setIndex: number,
-  counts: number,
-): Bounds =>
-  atLeast(
-    boundsOf(
-      [0, counts / 2, counts].flatMap(count =>
-        tracks.map(track => spotAt(track, setIndex, count)),
-      ),
-    ),
-    20,
-  );
+  setCounts: number[],
+  songCounts: number[],
+): Bounds {
+  const forms = songCounts.map(songCount => {
+    const { setIndex, count } = locate(setCounts, songCount);
+    return boundsOf(tracks.map(track => spotAt(track, setIndex, count)));
+  });
+  return atLeast(boundsOf(forms.flatMap(cornersOf)), 20);
+}

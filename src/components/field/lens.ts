@@ -14,8 +14,10 @@ export type Viewport = {
   yardsDown: number;
 };
 
-/** `origin + step × spot` */
+/** `origin + step × spot`, in a view of this size. */
 export type Lens = {
+  width: number;
+  height: number;
   originX: number;
   originY: number;
   stepX: number;
@@ -50,6 +52,8 @@ export function lensOf(camera: Camera, viewport: Viewport): Lens {
   const stepX = camera.dpPerYard * viewport.yardsRight;
   const stepY = camera.dpPerYard * viewport.yardsDown;
   return {
+    width: viewport.width,
+    height: viewport.height,
     originX: viewport.width / 2 - camera.x * stepX,
     originY: viewport.height / 2 - camera.y * stepY,
     stepX,
@@ -131,6 +135,25 @@ export function moveCamera(
     ),
     dpPerYard,
   };
+}
+
+/** How far a still layer may be stretched before it is drawn again. */
+const MOST_STRETCH = 2;
+
+/** Whether a camera has left what was drawn for another, or stretches it too far. */
+export function outruns(
+  camera: Camera,
+  drawn: Camera,
+  viewport: Viewport,
+): boolean {
+  'worklet';
+  const stretch = camera.dpPerYard / drawn.dpPerYard;
+  const middle = project(lensOf(drawn, viewport), camera);
+  const offCenter = Math.max(
+    Math.abs(middle.x / viewport.width - 0.5),
+    Math.abs(middle.y / viewport.height - 0.5),
+  );
+  return stretch > MOST_STRETCH || offCenter + 0.5 / stretch > 0.5 + OVERSCAN;
 }
 
 /** The same middle, and at least this many steps each way. */

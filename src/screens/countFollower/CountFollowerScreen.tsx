@@ -26,7 +26,7 @@ export function CountFollowerScreen() {
         set.counts > 0 ? `Count ${count} of ${set.counts}` : 'Starting spot'
       }
       subtitle={joined(`Set ${set.number}`, measuresText(set))}
-      fieldActions={{ zoomBy: field.camera.zoomBy, fit: field.onFit }}
+      fieldActions={field}
       lead={
         page && (
           <CoordinatePanel surface={song.surface} spot={page.move.spots[count]}>

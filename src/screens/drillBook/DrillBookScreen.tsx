@@ -18,7 +18,7 @@ export function DrillBookScreen() {
       name="DrillBook"
       title={title}
       subtitle={subtitle}
-      fieldActions={{ zoomBy: field.camera.zoomBy, fit: field.onFit }}
+      fieldActions={field}
       lead={
         page && (
           <PageSwipe onTurn={turn}>

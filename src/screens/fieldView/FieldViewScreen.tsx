@@ -2,13 +2,15 @@ import { useState } from 'react';
 
 import { useDrillLayout } from '@/components/drill/DrillLayout';
 import { DrillScreen } from '@/components/drill/DrillScreen';
-import { FieldStage, FieldTool } from '@/components/drill/FieldStage';
+import { FieldStage } from '@/components/drill/FieldStage';
+import { FieldTool } from '@/components/drill/FieldTools';
 import { useAbsenceText } from '@/components/drill/ShowNotices';
 import { Notice } from '@/components/Notice';
 import { useCurrentSet } from '@/hooks/usePlayback';
 import { useWholeField } from '@/hooks/useWholeField';
 import { useShow } from '@/store/ShowContext';
 
+import { LiveCoordinate } from './LiveCoordinate';
 import { PerformerSheet } from './PerformerSheet';
 import { Timeline } from './Timeline';
 
@@ -34,14 +36,13 @@ export function FieldViewScreen() {
         title={song.surface.type === 'indoor' ? 'Floor' : 'Field'}
         subtitle={song.title}
         fieldActions={{
-          zoomBy: field.camera.zoomBy,
-          fit: field.onFit,
+          controls: field.controls,
           follow: page ? toggleFollowing : undefined,
         }}
         lead={
           page ? (
             sideways && (
-              <LiveCoordinate surface={song.surface} move={page.move} />
+              <LiveCoordinate song={song} performer={page.performer} />
             )
           ) : (
             <Notice tone="warning" glyph="link" text={absence} />
@@ -67,7 +68,7 @@ export function FieldViewScreen() {
       />
       {sheetOpen && page && (
         <PerformerSheet
-          surface={song.surface}
+          song={song}
           page={page}
           onClose={() => setSheetOpen(false)}
         />

@@ -1,21 +1,23 @@
 import { CoordinatePanel } from '@/components/drill/CoordinatePanel';
 import { usePlayback } from '@/hooks/usePlayback';
-import type { Move } from '@core/drill/move';
-import type { Surface } from '@core/drill/surface';
+import type { Performer, Song } from '@core/drill/show';
+import { spotAt } from '@core/drill/track';
+import { trackOf } from '@core/drill/unpacking';
 
 /** A performer's coordinate on the current count. */
 export function LiveCoordinate({
-  surface,
-  move,
+  song,
+  performer,
 }: {
-  surface: Surface;
-  move: Move;
+  song: Song;
+  performer: Performer;
 }) {
+  const setIndex = usePlayback(playback => playback.setIndex);
   const count = usePlayback(playback => playback.count);
   return (
     <CoordinatePanel
-      surface={surface}
-      spot={move.spots[Math.min(count, move.counts)]}
+      surface={song.surface}
+      spot={spotAt(trackOf(performer, song.sets), setIndex, count)}
     />
   );
 }

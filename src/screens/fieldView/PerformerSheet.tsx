@@ -5,17 +5,17 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { useGo } from '@/navigation/useGo';
 import { joined } from '@/utils/joined';
 import type { Page } from '@core/drill/page';
-import type { Surface } from '@core/drill/surface';
+import type { Song } from '@core/drill/show';
 
 import { LiveCoordinate } from './LiveCoordinate';
 
 /** The performer who was tapped: where they are on this count, and how they march this set. */
 export function PerformerSheet({
-  surface,
+  song,
   page,
   onClose,
 }: {
-  surface: Surface;
+  song: Song;
   page: Page;
   onClose: () => void;
 }) {
@@ -35,7 +35,7 @@ export function PerformerSheet({
       )}
       onClose={onClose}
     >
-      <LiveCoordinate surface={surface} move={move} />
+      <LiveCoordinate song={song} performer={performer} />
       {move.counts > 0 && <MoveFacts move={move} />}
       <Tiles>
         <Tile

@@ -32,7 +32,7 @@ function Readout({ songIndex }: { songIndex: number }) {
     playback => show.songs[playback.songIndex].sets[playback.setIndex],
   );
   const count = usePlayback(playback => playback.count);
-  const counts = `Count ${count}/${set.counts}`;
+  const counts = set.counts > 0 ? `Count ${count}/${set.counts}` : 'Start';
   return (
     <View
       accessible

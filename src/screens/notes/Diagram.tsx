@@ -1,12 +1,16 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { SideTool, useStageStyles } from '@/components/drill/FieldStage';
+import { useStageStyles } from '@/components/drill/FieldStage';
+import { FieldTools } from '@/components/drill/FieldTools';
 import { FieldScene } from '@/components/field/FieldScene';
 import { project, xy, type Lens } from '@/components/field/lens';
 import { StillDrawing } from '@/components/field/StillLayer';
+import { useCamera } from '@/components/field/useCamera';
+import { Measured } from '@/components/Measured';
 import { useSnapshot } from '@/hooks/useSnapshot';
+import { useShow } from '@/store/ShowContext';
 import type { Stroke } from '@core/contract/notes';
 
 const styles = StyleSheet.create({ card: { flexGrow: 0, flexBasis: 240 } });
@@ -37,37 +41,43 @@ type Props = {
   renderPad?: (lens: Lens) => ReactNode;
 };
 
-/** Strokes over a snapshot of the current set. */
-export function Diagram({ strokes, framed = strokes, renderPad }: Props) {
-  const stage = useStageStyles();
-  const { scene, camera } = useSnapshot(framed);
-  const { lens } = camera;
-  const drawing = useMemo(
-    () => (
-      <StillDrawing>
-        {strokes.map((stroke, index) => (
-          <StrokePath key={index} stroke={stroke} lens={lens} />
-        ))}
-      </StillDrawing>
-    ),
-    [strokes, lens],
-  );
+function Snapshot({
+  strokes,
+  framed = strokes,
+  renderPad,
+  ...size
+}: Props & { width: number; height: number }) {
+  const { perspective } = useShow();
+  const { scene, frame } = useSnapshot(framed);
+  const camera = useCamera({
+    ...size,
+    surface: scene.song.surface,
+    perspective,
+    frame,
+    subject: frame,
+  });
   return (
-    <View style={[stage.stage, !renderPad && styles.card]}>
-      <View
-        role="img"
-        aria-label="Diagram"
-        onLayout={camera.onLayout}
-        style={stage.canvas}
-      >
+    <>
+      <View role="img" aria-label="Diagram" style={StyleSheet.absoluteFill}>
         <FieldScene {...scene} camera={camera} detail="plain">
-          {drawing}
+          <StillDrawing>
+            {strokes.map((stroke, index) => (
+              <StrokePath key={index} stroke={stroke} lens={camera.lens} />
+            ))}
+          </StillDrawing>
         </FieldScene>
       </View>
-      {renderPad?.(lens)}
-      <View style={stage.tools}>
-        <SideTool />
-      </View>
-    </View>
+      {renderPad?.(camera.lens)}
+      <FieldTools />
+    </>
   );
 }
+
+/** Strokes over a snapshot of the current set. */
+export const Diagram = (props: Props) => (
+  <View style={[useStageStyles().stage, !props.renderPad && styles.card]}>
+    <Measured>
+      {(width, height) => <Snapshot {...props} width={width} height={height} />}
+    </Measured>
+  </View>
+);
