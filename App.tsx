@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
@@ -23,7 +22,7 @@ export default function App({ device, apiUrl }: Props) {
   const app = useMemo(
     () => ({
       device,
-      account: createAccount(device, createAsyncStorage('stepoff'), { apiUrl }),
+      account: createAccount(device, device.records, { apiUrl }),
     }),
     [device, apiUrl],
   );

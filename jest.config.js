@@ -19,15 +19,22 @@ module.exports = {
         '<rootDir>/__tests__/{core,server,services,dev}/**/*.test.ts',
       ],
       transform: {
-        '\\.ts$': ['babel-jest', { caller: { name: 'jest', isServer: true } }],
+        '\\.[jt]s$': [
+          'babel-jest',
+          { caller: { name: 'jest', isServer: true } },
+        ],
       },
+      transformIgnorePatterns: ['node_modules/(?!uuid)'],
     },
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/__tests__/{app,device}/**/*.test.{ts,tsx}'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/__tests__/app/support/libraries.ts',
+      ],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         `node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,

@@ -20,6 +20,18 @@ it.each([
   expect(placeOf(rewritten, bookmark)).toEqual(place);
 });
 
+it('a bookmark whose set was cut stays where that set stood in its song', () => {
+  const named = songs =>
+    songs.map((song, id) => ({ ...song, id: `song ${id}` }));
+  const bookmark = bookmarkOf(named(SONGS), at(1, 1, 12), null);
+  expect(
+    placeOf(named(songsOf({ a: 0 }, { c: 0, e: 4, f: 8 })), bookmark),
+  ).toEqual(at(1, 1, 4));
+  expect(placeOf(named(songsOf({ a: 0 }, { c: 0 })), bookmark)).toEqual(
+    at(1, 0, 0),
+  );
+});
+
 it('a show with no bookmark opens on its first set', () => {
   expect(placeOf(SONGS, null)).toEqual(at(0, 0, 0));
 });

@@ -1,27 +1,10 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { placeOf } from '@/services/drill/bookmarks';
 import { coordinateOf } from '@core/drill/coordinates';
 import { moveOf } from '@core/drill/move';
 
-import { emptyDisk } from './support/disk';
 import { digestOf, widthsOf } from './support/files';
+import { sampleDisk } from './support/sample';
 import { newPhone, server } from './support/world';
-
-function sampleDisk(name) {
-  const inSample = (...path) => join(__dirname, '../stored', name, ...path);
-  const jsonIn = file => JSON.parse(readFileSync(inSample(file), 'utf8'));
-  const files = readdirSync(inSample('files'), { recursive: true })
-    .filter(path => statSync(inSample('files', path)).isFile())
-    .map(path => [path, new Blob([readFileSync(inSample('files', path))])]);
-  return {
-    ...emptyDisk(),
-    files: new Map(files),
-    records: new Map(Object.entries(jsonIn('records.json'))),
-    session: jsonIn('keystore.json'),
-  };
-}
 
 describe('what the first release stored opens offline with', () => {
   let phone;

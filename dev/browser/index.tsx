@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 
 import type { Device } from '@/services/device/device';
 import { createMusicPlayer } from '@/services/device/music';
+import { records } from '@/services/device/records';
 import { showBanner } from '@/utils/banner';
 
 import App from '../../App';
@@ -13,6 +14,7 @@ import { browserTokens } from './tokens';
 
 const device: Device = {
   tokens: browserTokens,
+  records,
   files: browserFiles,
   pickers: browserPickers,
   music: createMusicPlayer(),

@@ -15,9 +15,9 @@ import type {
   SignUp,
 } from '@core/contract/accounts';
 
-import type { Device } from './device/device';
+import type { Device, StorageBackend } from './device/device';
 import { lockerOf, sweepLockers } from './locker';
-import { recordsIn, type StorageBackend } from './storage';
+import { recordsIn } from './storage';
 import { openWorkspace, type Workspace } from './workspace';
 
 export type SignedIn = Workspace & {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { FileStore } from './device/device';
-import { recordsIn, type StorageBackend } from './storage';
+import type { FileStore, StorageBackend } from './device/device';
+import { recordsIn } from './storage';
 
 const LOCKERS = 'users';
 

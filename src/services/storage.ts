@@ -1,12 +1,6 @@
-import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { StorageFullError } from './device/device';
-
-export type StorageBackend = Pick<
-  AsyncStorage,
-  'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'
->;
+import { StorageFullError, type StorageBackend } from './device/device';
 
 /** Stored with every record. A release that changes a record's shape raises it and migrates in `decode`. */
 const STORAGE_VERSION = 1;

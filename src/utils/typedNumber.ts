@@ -6,8 +6,9 @@ export const typedNumber = z
   .normalize('NFKC')
   .overwrite(text =>
     text
-      .replace(/\s|(?:bpm|seconds?|secs?|s)\s*$/gi, '')
-      .replace(/^[\u2010-\u2015\u2212]/, '-')
+      .replace(/(?:bpm|seconds?|secs?|s)\s*$/i, '')
+      .trim()
+      .replace(/^[-\u2010-\u2015\u2212]\s*/, '-')
       .replace(',', '.'),
   )
   .regex(/^[-+]?(?:\d+\.?\d*|\.\d+)$/, 'Enter a number, like 12.5.')

@@ -2,9 +2,6 @@ import { createAccount } from '@/services/account';
 
 import { emptyDisk, mount } from './disk';
 
-// The package comes only as an ES module.
-jest.mock('uuid', () => ({ v4: require('node:crypto').randomUUID }));
-
 /** The app's services, on stand-ins for a phone's stores and clock. */
 export class Phone {
   clockAheadMs = 0;

@@ -2,6 +2,7 @@
  * Everything that the app needs from the device. `index.js` hands in the
  * phone's own; development and tests hand in stand-ins.
  */
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 
 import type { Session } from '@core/contract/accounts';
@@ -11,6 +12,11 @@ export type SecureTokenStore = {
   write: (session: Session) => Promise<void>;
   clear: () => Promise<void>;
 };
+
+export type StorageBackend = Pick<
+  AsyncStorage,
+  'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'
+>;
 
 /** A file that can be read or uploaded from its `uri`. */
 export type LocalFile = { uri: string; name: string };
@@ -88,6 +94,7 @@ export type MusicPlayer = {
 
 export type Device = {
   tokens: SecureTokenStore;
+  records: StorageBackend;
   files: FileStore;
   pickers: Pickers;
   music: MusicPlayer;

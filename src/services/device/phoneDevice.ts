@@ -9,10 +9,12 @@ import { files } from './files';
 import { createMusicPlayer } from './music';
 import { pickFiles } from './pickFiles';
 import { pickPhotos } from './pickPhotos';
+import { records } from './records';
 import { tokens } from './tokens';
 
 export const phoneDevice: Device = {
   tokens,
+  records,
   files,
   pickers: { pickFiles, pickPhotos },
   music: createMusicPlayer(),

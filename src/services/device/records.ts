@@ -1,0 +1,5 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { StorageBackend } from './device';
+
+export const records: StorageBackend = createAsyncStorage('stepoff');
