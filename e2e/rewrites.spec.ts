@@ -173,7 +173,7 @@ test('a note queued offline finds its place in the new drill', async ({
   phone.setNetwork('none');
   await phone.tap('Back');
   await phone.skipToNextSync();
-  await phone.sees('2 songs · 8 sets');
+  await phone.sees('2 songs · 8 sets', 'T3 at set 3');
 
   await phone.tap(/Embers Opener/, /^Set 2/, 'Notes, 1 of yours');
   await shows(phone.part('note'), 'Watch the 40', MOVED_FROM_SET_3, 'Synced');
