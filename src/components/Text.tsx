@@ -24,7 +24,7 @@ type Props = TextProps & {
 
 const kinds = StyleSheet.create(textStyles);
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });
 

@@ -21,7 +21,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  measures: { maxWidth: '40%' },
 });
 
 /** Set, count and measures. For a screen reader it is also the slider, and steps by counts. */
@@ -50,12 +49,7 @@ function Readout({ songIndex }: { songIndex: number }) {
     >
       <Text kind="smallFigure">{`Set ${set.number}`}</Text>
       <Text kind="smallFigure">{counts}</Text>
-      <Text
-        kind="smallFigure"
-        tone="muted"
-        numberOfLines={1}
-        style={styles.measures}
-      >
+      <Text kind="smallFigure" tone="muted" numberOfLines={1}>
         {measuresText(set) || 'm. –'}
       </Text>
     </View>
