@@ -34,7 +34,7 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-export const performerLabelSchema = requiredName('Enter a label, like T3.');
+const performerLabelSchema = requiredName('Enter a label, like T3.');
 
 export const memberChangeSchema = z.object({
   role: roleSchema.optional(),

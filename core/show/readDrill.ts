@@ -16,7 +16,7 @@ export type ReadDrill = { source: DrillExport; songs: Song[] };
 
 const ASK_FOR_EXPORT = 'Ask the designer for the .3da export.';
 
-export const isMedia = ({ kind }: UploadedFile): boolean =>
+const isMedia = ({ kind }: UploadedFile): boolean =>
   kind === 'audio' || kind === 'sync' || kind === 'picture';
 
 /** Why a file is no drill that we read. */

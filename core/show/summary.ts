@@ -10,7 +10,7 @@ import { pictureNamesOf } from './settle';
 import { setsOfExport, songIn, type DrillExport, type Show } from './show';
 
 /** How many people a show takes. A made-up label stands for somebody else in each export. */
-export const performerCountOf = (songs: Song[]): number =>
+const performerCountOf = (songs: Song[]): number =>
   new Set(
     songs.flatMap(song =>
       song.performers.map(({ label, labelOrigin }) =>

@@ -17,26 +17,38 @@ type Props = { children: (width: number, height: number) => ReactNode };
  */
 export function Measured({ children }: Props) {
   const box = useRef<ComponentRef<typeof View>>(null);
-  const drawnFor = useRef('');
+  const size = useRef({ width: 0, height: 0 });
   const [drawn, setDrawn] = useState<ReactNode>(null);
 
-  function draw(onlyIfResized: boolean) {
-    const { offsetWidth = 0, offsetHeight = 0 } = box.current ?? {};
-    const size = `${offsetWidth} ${offsetHeight}`;
-    // A screen that is covered measures nothing in a browser.
-    if (offsetWidth > 0 && !(onlyIfResized && size === drawnFor.current)) {
-      drawnFor.current = size;
-      setDrawn(children(offsetWidth, offsetHeight));
+  /** Whether the size has changed. A hidden view measures nothing, and keeps the size that it had. */
+  function measure(): boolean {
+    const { offsetWidth: width = 0, offsetHeight: height = 0 } =
+      box.current ?? {};
+    const changed =
+      width > 0 &&
+      (width !== size.current.width || height !== size.current.height);
+    if (changed) {
+      size.current = { width, height };
     }
+    return changed;
   }
-  const redraw = useEffectEvent(() => draw(false));
+
+  function draw() {
+    const { width, height } = size.current;
+    setDrawn(width > 0 && children(width, height));
+  }
+
+  const redraw = useEffectEvent(() => {
+    measure();
+    draw();
+  });
   useLayoutEffect(() => redraw(), [children]);
 
   return (
     <View
       ref={box}
       collapsable={false}
-      onLayout={() => draw(true)}
+      onLayout={() => measure() && draw()}
       style={StyleSheet.absoluteFill}
     >
       {drawn}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -49,6 +49,17 @@ export type TitleBarProps = {
   actions?: ReactNode;
 };
 
+const BackButton = memo(({ onBack }: Pick<TitleBarProps, 'onBack'>) => {
+  const navigation = useNavigation();
+  return (
+    <RoundButton
+      label="Back"
+      glyph="back"
+      onPress={onBack ?? (() => navigation.goBack())}
+    />
+  );
+});
+
 export function TitleBar({
   title,
   subtitle,
@@ -56,17 +67,10 @@ export function TitleBar({
   onBack,
   actions,
 }: TitleBarProps) {
-  const navigation = useNavigation();
   return (
     <TextScale value={1}>
       <Row>
-        {!root && (
-          <RoundButton
-            label="Back"
-            glyph="back"
-            onPress={onBack ?? (() => navigation.goBack())}
-          />
-        )}
+        {!root && <BackButton onBack={onBack} />}
         <Stack gap="none" fill>
           <Text
             kind={root ? 'title' : 'heading'}

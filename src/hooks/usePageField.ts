@@ -1,6 +1,5 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 
-import type { FieldControls } from '@/components/drill/FieldStage';
 import { spotAtSongCount, tapped } from '@/components/field/crowd';
 import { pageFrame } from '@/components/field/frames';
 import { project, type Lens } from '@/components/field/lens';
@@ -8,13 +7,16 @@ import { useShow } from '@/store/ShowContext';
 import type { Point } from '@core/drill/surface';
 
 import type { CurrentSet } from './usePlayback';
-import { useScene } from './useScene';
+import { useOnDot, useScene } from './useScene';
 
 /** A field framed on one page's paths. A tap goes to a count of the path, or opens a neighbor's page. */
 export function usePageField(current: CurrentSet, detail: 'book' | 'move') {
   const { player, pick } = useShow();
   const { song, songIndex, setIndex, page } = current;
-  const scene = useScene(current);
+  const live = useScene(current);
+  const still = useOnDot(live);
+  // A page of the book that rests on its dot stays there wherever the show goes.
+  const scene = detail === 'book' && live.count === still.count ? still : live;
   const frame = useMemo(
     () =>
       page
@@ -22,7 +24,6 @@ export function usePageField(current: CurrentSet, detail: 'book' | 'move') {
         : song.surface.border,
     [song, page, detail],
   );
-  const controls = useRef<FieldControls>(null);
 
   function onTap(tap: Point, lens: Lens) {
     const now = scene.songCount.get();
@@ -41,5 +42,5 @@ export function usePageField(current: CurrentSet, detail: 'book' | 'move') {
     tapped(tap, [...counts.slice(-1), ...counts, ...neighbors])?.open();
   }
 
-  return { scene, frame, subject: page, controls, detail, onTap };
+  return { scene, frame, subject: page, detail, onTap };
 }

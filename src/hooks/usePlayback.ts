@@ -33,11 +33,9 @@ function useSettledPlayback<Value>(
   );
 }
 
-/** The song and set that the show is on, with the selected performer's page for it. */
-export function useCurrentSet() {
+/** A song and set, with the selected performer's page for it. */
+export function useSetAt(songIndex: number, setIndex: number) {
   const { show, performers } = useShow();
-  const songIndex = usePlayback(playback => playback.songIndex);
-  const setIndex = useSettledPlayback(playback => playback.setIndex);
   return useMemo(() => {
     const song = show.songs[songIndex];
     const performer = performers[songIndex];
@@ -47,7 +45,14 @@ export function useCurrentSet() {
     return { songIndex, setIndex, song, set: song.sets[setIndex], page };
   }, [show, performers, songIndex, setIndex]);
 }
-export type CurrentSet = ReturnType<typeof useCurrentSet>;
+export type CurrentSet = ReturnType<typeof useSetAt>;
+
+/** The one that the show is on. */
+export const useCurrentSet = (): CurrentSet =>
+  useSetAt(
+    usePlayback(playback => playback.songIndex),
+    useSettledPlayback(playback => playback.setIndex),
+  );
 
 const STEPPERS = { set: turnPage, count: stepCount };
 

@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { lastRestyle, nearestTo, neighborsOf } from '@/components/field/crowd';
 import type { SceneProps } from '@/components/field/FieldScene';
 import { useShow } from '@/store/ShowContext';
+import type { Place } from '@core/drill/show';
 import { trackOf } from '@core/drill/unpacking';
 
 import { usePlayback, type CurrentSet } from './usePlayback';
@@ -10,7 +12,7 @@ import { useSettings } from './useSettings';
 
 export type Scene = Omit<SceneProps, 'camera' | 'detail' | 'children'>;
 
-/** What there is to draw on the current set, under the active view. */
+/** What there is to draw on a set, under the active view. */
 export function useScene({
   song,
   songIndex,
@@ -28,12 +30,26 @@ export function useScene({
       [...song.performers, ...backdrop].filter(dot => dot.restyles.length > 0),
     [song, backdrop],
   );
+  const { setCounts } = player.timelines[songIndex];
+  const isHere = (place: Place) =>
+    place.songIndex === songIndex && place.setIndex === setIndex;
   const styledAt = usePlayback(playback =>
-    lastRestyle(restyled, player.songCountOf(playback)),
+    lastRestyle(
+      restyled,
+      playback.scrubbing || isHere(playback)
+        ? player.songCountOf(playback)
+        : setCounts[setIndex],
+    ),
   );
-  const count = usePlayback(({ scrubbing, motion, ...place }) =>
-    scrubbing ? 'scrubbing' : motion ? 'playing' : place.count,
-  );
+  const count = usePlayback((playback): Scene['count'] => {
+    if (playback.scrubbing) {
+      return 'scrubbing';
+    }
+    if (!isHere(playback)) {
+      return set.counts;
+    }
+    return playback.motion ? 'playing' : playback.count;
+  });
 
   const allowed = useMemo(
     () => neighborsOf(song, backdrop, own, view, styledAt),
@@ -55,7 +71,7 @@ export function useScene({
 
   return {
     song,
-    setCounts: player.timelines[songIndex].setCounts,
+    setCounts,
     songCount,
     setIndex,
     count,
@@ -65,4 +81,11 @@ export function useScene({
     gridLines: preferences.gridLines,
     mediaUris: show.mediaUris,
   };
+}
+
+/** The same scene with everybody standing on the set's dots. */
+export function useOnDot(scene: Scene): Scene {
+  const dotCount = scene.setCounts[scene.setIndex];
+  const songCount = useDerivedValue(() => dotCount);
+  return { ...scene, songCount, count: scene.song.sets[scene.setIndex].counts };
 }

@@ -122,6 +122,17 @@ export function useShowSession({
   useBookmarking(show, player, picked);
   useKeepAwake();
 
+  const selected = useMemo(
+    () =>
+      seesEverybody
+        ? inspected(show.songs, picked, ownLabel)
+        : {
+            label: ownLabel,
+            performers: show.songs.map(song => song.performers.at(0)),
+          },
+    [seesEverybody, show, picked, ownLabel],
+  );
+
   return useMemo(
     () => ({
       show,
@@ -129,12 +140,7 @@ export function useShowSession({
       outOfDate,
       player,
       songCount,
-      ...(seesEverybody
-        ? inspected(show.songs, picked, ownLabel)
-        : {
-            label: ownLabel,
-            performers: show.songs.map(song => song.performers.at(0)),
-          }),
+      ...selected,
       pick: seesEverybody
         ? ({ label }) =>
             setPicked({
@@ -155,8 +161,7 @@ export function useShowSession({
       player,
       songCount,
       seesEverybody,
-      picked,
-      ownLabel,
+      selected,
       defaultPerspective,
       flipped,
     ],

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useDerivedValue } from 'react-native-reanimated';
 
 import { pageFrame } from '@/components/field/frames';
 import { atLeast, cornersOf } from '@/components/field/lens';
@@ -7,17 +6,15 @@ import type { Stroke } from '@core/contract/notes';
 import { boundsOf } from '@core/drill/geometry';
 
 import { useCurrentSet } from './usePlayback';
-import { useScene } from './useScene';
+import { useOnDot, useScene } from './useScene';
 
 const LEAST_STEPS = 24;
 
 /** The field with everybody on the current set's dots, framed on the performer and on these strokes. */
 export function useSnapshot(strokes: Stroke[]) {
   const current = useCurrentSet();
-  const { song, set, setIndex, page } = current;
-  const scene = useScene(current);
-  const dotCount = scene.setCounts[setIndex];
-  const songCount = useDerivedValue(() => dotCount);
+  const { song, page } = current;
+  const scene = useOnDot(useScene(current));
   const frame = useMemo(() => {
     const around = page
       ? atLeast(pageFrame(song.surface, page, true), LEAST_STEPS)
@@ -27,5 +24,5 @@ export function useSnapshot(strokes: Stroke[]) {
       ...strokes.flatMap(stroke => stroke.points.map(([x, y]) => ({ x, y }))),
     ]);
   }, [song, page, strokes]);
-  return { frame, scene: { ...scene, songCount, count: set.counts } };
+  return { frame, scene };
 }

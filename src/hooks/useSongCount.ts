@@ -74,7 +74,8 @@ export function useSongCount(player: Player) {
       }
     }
     send();
-    return player.state.subscribe(send);
+    // React hears of a change first, so that a page's dots are drawn once, with its camera.
+    return player.state.subscribe(() => void Promise.resolve().then(send));
   }, [player, frames, landingsMs, run, shownMs, songCount]);
 
   return songCount;

@@ -1,4 +1,8 @@
-import type { ReactNode } from 'react';
+/**
+ * Upright, the field lies between the figures. One-handed, the controls run up
+ * that edge. Sideways, everything else stands in a column beside the field.
+ */
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -11,40 +15,42 @@ import { size, space } from '@/theme/theme';
 
 import { TextScale, useTextScale } from '../Text';
 
+import { ShowNotices } from './ShowNotices';
+
 export type DrillScreenName = 'DrillBook' | 'FieldView' | 'CountFollower';
 
-type DrillParts = {
-  name: DrillScreenName;
-  head: ReactNode;
-  /** What the eye should find first. */
-  lead: ReactNode;
-  /** The field, which takes all spare room. */
-  stage: ReactNode;
-  details: ReactNode;
-  controls: ReactNode;
-};
-
-const RAIL_DP = size.control + space.sm;
+const BAR_DP = size.control + space.sm;
 
 const styles = StyleSheet.create({
   screen: {
     flex: 1,
     gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    marginHorizontal: space.md,
+    marginVertical: space.sm,
   },
+  body: { flex: 1 },
   content: { flexGrow: 1, gap: space.sm },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  rail: { position: 'absolute', bottom: space.sm, gap: space.sm },
-  oneLeftRail: { left: space.md },
-  oneRightRail: { right: space.md },
-  oneLeft: { marginLeft: RAIL_DP },
-  oneRight: { marginRight: RAIL_DP },
-  spaced: { gap: space.sm },
-  sideBySide: { flexDirection: 'row', gap: space.md },
-  mirrored: { flexDirection: 'row-reverse' },
-  side: { width: 350, maxWidth: '56%', gap: space.sm },
   spread: { gap: 0, justifyContent: 'space-between' },
+  rail: { position: 'absolute', bottom: 0, gap: space.sm },
+  oneLeftRail: { left: 0 },
+  oneRightRail: { right: 0 },
+  oneLeft: { marginLeft: BAR_DP },
+  oneRight: { marginRight: BAR_DP },
+  spaced: { gap: space.sm },
+  sideBySide: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: space.md,
+  },
+  mirrored: { flexDirection: 'row-reverse' },
+  side: {
+    width: 350,
+    maxWidth: '56%',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 });
 
 /** How a drill screen is arranged on this screen, under the active view. */
@@ -62,17 +68,20 @@ export function useDrillLayout(name: DrillScreenName) {
   };
 }
 
-/** Upright, the field lies between the figures. One-handed, the controls run up that edge. Sideways, all stands beside the field. */
-export function DrillLayout({
-  name,
-  head,
-  lead,
-  stage,
-  details,
-  controls,
-}: DrillParts) {
-  const { hand, sideways, height, compact } = useDrillLayout(name);
-  const leadClearsRail = height > 500 + 140 * useTextScale() ** 2;
+/** Sideways, the title lies over the body's column, which must start below it. */
+const HeadHeight = createContext(size.control);
+
+type FrameProps = {
+  name: DrillScreenName;
+  head: ReactNode;
+  controls: ReactNode;
+  children: ReactNode;
+};
+
+/** The title and the controls, which stay while the body changes. */
+export function DrillFrame({ name, head, controls, children }: FrameProps) {
+  const { hand, sideways, compact } = useDrillLayout(name);
+  const [headHeight, setHeadHeight] = useState(size.control);
   const bar = (
     <TextScale value={1}>
       <View
@@ -88,54 +97,95 @@ export function DrillLayout({
     </TextScale>
   );
 
-  if (sideways) {
-    return (
-      <View
-        style={[
-          styles.screen,
-          styles.sideBySide,
-          hand === 'oneLeft' && styles.mirrored,
-        ]}
-      >
-        {stage}
-        <View style={styles.side}>
-          {head}
-          <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
-            {lead}
-            {details}
-          </ScrollView>
-          {bar}
-        </View>
+  return sideways ? (
+    <View
+      style={[
+        styles.screen,
+        styles.sideBySide,
+        hand === 'oneLeft' && styles.mirrored,
+      ]}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <HeadHeight value={headHeight}>{children}</HeadHeight>
       </View>
-    );
-  }
-  return (
+      <View style={styles.side}>
+        <View
+          onLayout={({ nativeEvent }) =>
+            setHeadHeight(nativeEvent.layout.height)
+          }
+        >
+          {head}
+        </View>
+        {bar}
+      </View>
+    </View>
+  ) : (
     <View style={styles.screen}>
       {head}
-      <ScrollView
-        contentContainerStyle={styles.content}
-        alwaysBounceVertical={false}
-        tabIndex={0}
-      >
-        {hand ? (
-          <>
-            <View style={[styles.spaced, !leadClearsRail && styles[hand]]}>
-              {lead}
-            </View>
-            <View style={[styles.content, styles[hand]]}>
-              {stage}
-              {details}
-            </View>
-          </>
-        ) : (
-          <>
-            {lead}
-            {stage}
-            {details}
-          </>
-        )}
-      </ScrollView>
+      <View style={styles.body}>{children}</View>
       {bar}
     </View>
+  );
+}
+
+type BodyProps = {
+  name: DrillScreenName;
+  /** What the eye should find first. */
+  lead: ReactNode;
+  /** The field, which takes all spare room. */
+  stage: ReactNode;
+  details: ReactNode;
+};
+
+export function DrillBody({ name, lead, stage, details }: BodyProps) {
+  const { hand, sideways, height } = useDrillLayout(name);
+  const headHeight = useContext(HeadHeight);
+  const leadClearsRail = height > 500 + 140 * useTextScale() ** 2;
+  const opening = (
+    <>
+      <ShowNotices />
+      {lead}
+    </>
+  );
+  const column = (
+    <ScrollView
+      contentContainerStyle={styles.content}
+      alwaysBounceVertical={false}
+      tabIndex={0}
+    >
+      {hand && !sideways ? (
+        <>
+          <View style={[styles.spaced, !leadClearsRail && styles[hand]]}>
+            {opening}
+          </View>
+          <View style={[styles.content, styles[hand]]}>
+            {stage}
+            {details}
+          </View>
+        </>
+      ) : (
+        <>
+          {opening}
+          {!sideways && stage}
+          {details}
+        </>
+      )}
+    </ScrollView>
+  );
+
+  return sideways ? (
+    <View style={[styles.sideBySide, hand === 'oneLeft' && styles.mirrored]}>
+      <View style={styles.body}>{stage}</View>
+      <View
+        style={[
+          styles.side,
+          { paddingTop: headHeight + space.sm, paddingBottom: BAR_DP },
+        ]}
+      >
+        {column}
+      </View>
+    </View>
+  ) : (
+    column
   );
 }

@@ -11,13 +11,12 @@ import { TextScale } from '../Text';
 
 import { Transport, ViewToggle } from './controls';
 import {
-  DrillLayout,
+  DrillFrame,
   useDrillLayout,
   type DrillScreenName,
 } from './DrillLayout';
 import { DrillTray, type TrayName } from './DrillTray';
 import type { FieldActions } from './MoreMenu';
-import { ShowNotices } from './ShowNotices';
 import { NotesButton, PerformerButton } from './titleButtons';
 
 const Controls = memo(
@@ -60,9 +59,8 @@ type Props = {
   name: DrillScreenName;
   title: string;
   subtitle: string;
-  lead?: ReactNode;
-  stage: ReactNode;
-  details?: ReactNode;
+  /** A `DrillBody`, or several of which one shows. */
+  children: ReactNode;
   fieldActions: FieldActions;
 };
 
@@ -71,9 +69,7 @@ export function DrillScreen({
   name,
   title,
   subtitle,
-  lead,
-  stage,
-  details,
+  children,
   fieldActions,
 }: Props) {
   const { ground } = useShellStyles();
@@ -82,7 +78,7 @@ export function DrillScreen({
   return (
     <SafeAreaView style={ground}>
       <TextScale value={view.fontScale}>
-        <DrillLayout
+        <DrillFrame
           name={name}
           head={
             <TitleBar
@@ -96,16 +92,11 @@ export function DrillScreen({
               }
             />
           }
-          lead={
-            <>
-              <ShowNotices />
-              {lead}
-            </>
-          }
-          stage={stage}
-          details={details}
+
           controls={<Controls name={name} openTray={setTray} />}
-        />
+        >
+          {children}
+        </DrillFrame>
       </TextScale>
       {tray && (
         <DrillTray name={tray} onChange={setTray} fieldActions={fieldActions} />

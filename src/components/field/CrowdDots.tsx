@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { useColors } from '@/theme/useColors';
 import { clamp } from '@core/drill/geometry';
@@ -56,27 +56,14 @@ const DotsOfColor = memo(
       }
       return { d, strokeWidth: sizeDp * TENTHS };
     });
-    return (
-      <AnimatedPath
-        testID="dots"
-        animatedProps={drawn}
-        stroke={color}
-        strokeLinecap="round"
-        fill="none"
-      />
-    );
+    return <AnimatedPath testID="dots" animatedProps={drawn} stroke={color} />;
   },
 );
 
-type Props = {
-  neighbors: Neighbor[];
-  scale: number;
-  width: number;
-  height: number;
-};
+type Props = { neighbors: Neighbor[]; scale: number };
 
 /** Everybody's dots, as one path for each color that is built on the UI thread. React takes no part in a frame. */
-export const CrowdDots = memo(({ neighbors, scale, width, height }: Props) => {
+export const CrowdDots = memo(({ neighbors, scale }: Props) => {
   const { turf } = useColors();
   const groups = useMemo(
     () =>
@@ -87,15 +74,12 @@ export const CrowdDots = memo(({ neighbors, scale, width, height }: Props) => {
     [neighbors, turf],
   );
   return (
-    <Svg
-      width={width}
-      height={height}
-      viewBox={`0 0 ${width * TENTHS} ${height * TENTHS}`}
-      style={StyleSheet.absoluteFill}
-    >
-      {groups.map((group, index) => (
-        <DotsOfColor key={index} {...group} scale={scale} />
-      ))}
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <G transform={`scale(${1 / TENTHS})`} strokeLinecap="round" fill="none">
+        {groups.map((group, index) => (
+          <DotsOfColor key={index} {...group} scale={scale} />
+        ))}
+      </G>
     </Svg>
   );
 });

@@ -162,12 +162,7 @@ export const FieldScene = memo((props: SceneProps) => {
             </SurfaceLayer>
           </StillLayer>
           <LandmarkRuler names={names} />
-          <CrowdDots
-            neighbors={neighbors}
-            scale={symbolScale}
-            width={width}
-            height={height}
-          />
+          <CrowdDots neighbors={neighbors} scale={symbolScale} />
           <StillLayer>
             {count !== 'playing' && (
               <StillCaptions captions={captions} fontDp={fontDp} />

@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { Text } from 'react-native';
-import { G, Path } from 'react-native-svg';
 
 import { makeStyles, useColors } from '@/theme/useColors';
 
 import { xy } from './lens';
 import type { PathLayout } from './pathLayout';
 import { MARK_FONT_DP, type PathMark } from './pathMarks';
-import { StillDrawing } from './StillLayer';
+import { StillDrawing, strokes } from './StillLayer';
 
 const BORDER_DP = 2;
 
@@ -55,43 +54,39 @@ export const PathLayer = memo(
     return (
       <>
         <StillDrawing>
-          <G fill="none" strokeLinejoin="round">
-            <Path
-              testID="path-in"
-              d={layout.pathIn}
-              stroke={colors.accent}
-              strokeWidth={5.5 * scale}
-              strokeLinecap="round"
-            />
-
-            <Path
-              testID="path-out"
-              d={layout.pathOut}
-              stroke={colors.next}
-              strokeWidth={2.5 * scale}
-              strokeDasharray="7 6"
-            />
-            <Path
-              d={layout.counts}
-              stroke={colors.turf}
-              strokeWidth={3 * scale}
-              strokeLinecap="round"
-            />
-            <Path d={layout.arrowsIn} fill={colors.accent} />
-            <Path
-              d={layout.arrowsOut}
-              fill={colors.next}
-              stroke={colors.turf}
-            />
-            <Path d={layout.tethers} stroke={colors.ink} />
-            <Path
-              testID="midway-mark"
-              d={midway ? diamond(midway) : ''}
-              fill={colors.turf}
-              stroke={colors.accent}
-              strokeWidth={2.5}
-            />
-          </G>
+          {strokes([
+            {
+              testID: 'path-in',
+              d: layout.pathIn,
+              stroke: colors.accent,
+              strokeWidth: 5.5 * scale,
+              strokeLinecap: 'round',
+              strokeLinejoin: 'round',
+            },
+            {
+              testID: 'path-out',
+              d: layout.pathOut,
+              stroke: colors.next,
+              strokeWidth: 2.5 * scale,
+              strokeDasharray: '7 6',
+            },
+            {
+              d: layout.counts,
+              stroke: colors.turf,
+              strokeWidth: 3 * scale,
+              strokeLinecap: 'round',
+            },
+            { d: layout.arrowsIn, fill: colors.accent },
+            { d: layout.arrowsOut, fill: colors.next, stroke: colors.turf },
+            { d: layout.tethers, stroke: colors.ink },
+            {
+              testID: 'midway-mark',
+              d: midway && diamond(midway),
+              fill: colors.turf,
+              stroke: colors.accent,
+              strokeWidth: 2.5,
+            },
+          ])}
         </StillDrawing>
         {layout.marks.map(
           ({ kind, text, x, y, width, height }, index) =>

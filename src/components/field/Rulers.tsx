@@ -132,12 +132,12 @@ export const NumberRuler = memo(({ surface }: { surface: Surface }) => {
   const styles = useStyles();
   const { lens, viewport } = useSight();
   const { liveLens } = useLive();
-  const { width, height } = viewport;
+
   const { minY, maxY } = surface.border;
   const { offField } = useColors();
 
   const strip = useAnimatedStyle(() => {
-    const { originY, stepY } = liveLens.get();
+    const { originY, stepY, height } = liveLens.get();
     const nearEdge = originY + Math.max(minY * stepY, maxY * stepY);
     const lowest = height - RULER_DP;
     const translateY =
@@ -152,7 +152,7 @@ export const NumberRuler = memo(({ surface }: { surface: Surface }) => {
     surface.xLines,
     x => lens.originX + x * lens.stepX,
     {
-      lengthDp: width,
+      lengthDp: viewport.width,
       leastGapDp: 24,
       anchorSteps: surface.centerX,
     },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
+import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import { useLive, useSight } from './fieldContext';
 import { drawnArea } from './lens';
@@ -66,3 +66,9 @@ export function StillDrawing({ children }: { children: ReactNode }) {
     </Svg>
   );
 }
+
+/** Paths from back to front. One with no data costs nothing, which on a hold is most of them. */
+export const strokes = (paths: PathProps[]) =>
+  paths.map((path, index) =>
+    path.d ? <Path key={index} fill="none" {...path} /> : null,
+  );

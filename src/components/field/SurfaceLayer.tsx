@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { G, Path } from 'react-native-svg';
 
 import { useColors } from '@/theme/useColors';
 import { boundsOf, clamp } from '@core/drill/geometry';
@@ -8,7 +7,7 @@ import type { Surface } from '@core/drill/surface';
 
 import { useSight } from './fieldContext';
 import { cornersOf, project, xy } from './lens';
-import { StillDrawing } from './StillLayer';
+import { StillDrawing, strokes } from './StillLayer';
 import { groundOf, surfaceLines } from './surfaceLines';
 
 type Props = {
@@ -22,6 +21,7 @@ const styles = StyleSheet.create({ ground: { position: 'absolute' } });
 
 export const SurfaceLayer = memo(({ surface, gridLines, children }: Props) => {
   const colors = useColors();
+  const stroke = colors.fieldLine;
   const { lens, viewport } = useSight();
   const lines = surfaceLines(surface, lens, viewport);
   const { minX, minY, maxX, maxY } = boundsOf(
@@ -52,20 +52,27 @@ export const SurfaceLayer = memo(({ surface, gridLines, children }: Props) => {
       />
       {children}
       <StillDrawing>
-        <Path d={endZones} fill={colors.accent} fillOpacity={0.08} />
-        <G stroke={colors.fieldLine} fill="none">
-          {gridLines && (
-            <Path testID="step-grid" d={lines.steps} strokeOpacity={0.13} />
-          )}
-          {gridLines && <Path d={lines.minor} strokeOpacity={0.24 * weight} />}
-          <Path d={lines.hashGuides} strokeOpacity={0.45 * weight} />
-          <Path
-            d={lines.major + lines.ticks}
-            strokeWidth={1.5 * weight}
-            strokeOpacity={weight}
-          />
-          <Path d={lines.hashes} strokeWidth={2.5 * weight} />
-        </G>
+        {strokes([
+          { d: endZones, fill: colors.accent, fillOpacity: 0.08 },
+          {
+            testID: 'step-grid',
+            d: gridLines ? lines.steps : '',
+            stroke,
+            strokeOpacity: 0.13,
+          },
+          {
+            d: (gridLines ? lines.minor : '') + lines.hashGuides,
+            stroke,
+            strokeOpacity: 0.3 * weight,
+          },
+          {
+            d: lines.major + lines.ticks,
+            stroke,
+            strokeWidth: 1.5 * weight,
+            strokeOpacity: weight,
+          },
+          { d: lines.hashes, stroke, strokeWidth: 2.5 * weight },
+        ])}
       </StillDrawing>
     </>
   );

@@ -1,6 +1,9 @@
+import { useRef } from 'react';
+
 import { CoordinatePanel } from '@/components/drill/CoordinatePanel';
+import { DrillBody } from '@/components/drill/DrillLayout';
 import { DrillScreen } from '@/components/drill/DrillScreen';
-import { FieldStage } from '@/components/drill/FieldStage';
+import { FieldStage, type FieldControls } from '@/components/drill/FieldStage';
 import { NoPerformer } from '@/components/drill/ShowNotices';
 import { Text } from '@/components/Text';
 import { usePageField } from '@/hooks/usePageField';
@@ -18,6 +21,7 @@ export function CountFollowerScreen() {
   const { song, set, page } = current;
   const count = usePlayback(playback => playback.count);
   const field = usePageField(current, 'move');
+  const controls = useRef<FieldControls>(null);
   const events = page && countEvents(page.move, count);
   return (
     <DrillScreen
@@ -26,25 +30,36 @@ export function CountFollowerScreen() {
         set.counts > 0 ? `Count ${count} of ${set.counts}` : 'Starting spot'
       }
       subtitle={joined(`Set ${set.number}`, measuresText(set))}
-      fieldActions={field}
-      lead={
-        page && (
-          <CoordinatePanel surface={song.surface} spot={page.move.spots[count]}>
-            <Text
-              kind="smallStrong"
-              tone={events?.crossings.length ? 'accent' : 'muted'}
+      fieldActions={{ controls }}
+    >
+      <DrillBody
+        name="CountFollower"
+        lead={
+          page && (
+            <CoordinatePanel
+              surface={song.surface}
+              spot={page.move.spots[count]}
             >
-              {capitalized(
-                events?.text || (events?.leg ? paceText(events.leg) : 'Ready'),
-              )}
-            </Text>
-          </CoordinatePanel>
-        )
-      }
-      stage={page ? <FieldStage {...field} /> : <NoPerformer />}
-      details={
-        page && set.counts > 0 && <CountStrip move={page.move} count={count} />
-      }
-    />
+              <Text
+                kind="smallStrong"
+                tone={events?.crossings.length ? 'accent' : 'muted'}
+              >
+                {capitalized(
+                  events?.text ||
+                    (events?.leg ? paceText(events.leg) : 'Ready'),
+                )}
+              </Text>
+            </CoordinatePanel>
+          )
+        }
+        stage={
+          page ? <FieldStage {...field} controls={controls} /> : <NoPerformer />
+        }
+        details={
+          page &&
+          set.counts > 0 && <CountStrip move={page.move} count={count} />
+        }
+      />
+    </DrillScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useDrillLayout } from '@/components/drill/DrillLayout';
+import { DrillBody, useDrillLayout } from '@/components/drill/DrillLayout';
 import { DrillScreen } from '@/components/drill/DrillScreen';
 import { FieldStage } from '@/components/drill/FieldStage';
 import { FieldTool } from '@/components/drill/FieldTools';
@@ -39,33 +39,37 @@ export function FieldViewScreen() {
           controls: field.controls,
           follow: page ? toggleFollowing : undefined,
         }}
-        lead={
-          page ? (
-            sideways && (
-              <LiveCoordinate song={song} performer={page.performer} />
-            )
-          ) : (
-            <Notice tone="warning" glyph="link" text={absence} />
-          )
-        }
-        stage={
-          <FieldStage
-            {...field}
-            tools={
-              page && (
-                <FieldTool
-                  face="Follow"
-                  label="Follow me"
-                  glyph="follow"
-                  on={following}
-                  onPress={toggleFollowing}
-                />
+      >
+        <DrillBody
+          name="FieldView"
+          lead={
+            page ? (
+              sideways && (
+                <LiveCoordinate song={song} performer={page.performer} />
               )
-            }
-          />
-        }
-        details={<Timeline songIndex={songIndex} />}
-      />
+            ) : (
+              <Notice tone="warning" glyph="link" text={absence} />
+            )
+          }
+          stage={
+            <FieldStage
+              {...field}
+              tools={
+                page && (
+                  <FieldTool
+                    face="Follow"
+                    label="Follow me"
+                    glyph="follow"
+                    on={following}
+                    onPress={toggleFollowing}
+                  />
+                )
+              }
+            />
+          }
+          details={<Timeline songIndex={songIndex} />}
+        />
+      </DrillScreen>
       {sheetOpen && page && (
         <PerformerSheet
           song={song}
