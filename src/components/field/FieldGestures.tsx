@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
-  useExclusiveGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -16,6 +15,7 @@ import type { Point } from '@core/drill/surface';
 
 import { moveCamera, type Lens } from './lens';
 import type { CameraRig } from './useCamera';
+import { useDoubleTap } from './useDoubleTap';
 
 /** Each must be a function that lasts, or the gestures are set up again at every drawing. */
 export type FieldHandlers = {
@@ -109,27 +109,18 @@ export const FieldGestures = memo(
       },
     });
 
-    const doubleTap = useTapGesture({
-      numberOfTaps: 2,
-      maxDelay: 220,
-      maxDistance: 24,
-      onActivate: () => {
-        'worklet';
-        scheduleOnRN(onFit);
-      },
-    });
-
+    const onAnyTap = useDoubleTap(onTap, onFit);
     const tap = useTapGesture({
       maxDistance: 8,
       onActivate: ({ x, y }) => {
         'worklet';
-        scheduleOnRN(onTap, { x, y }, liveLens.get());
+        scheduleOnRN(onAnyTap, { x, y }, liveLens.get());
       },
     });
 
     const gesture = useCompetingGestures(
       useSimultaneousGestures(pan, pinch),
-      useExclusiveGestures(doubleTap, tap),
+      tap,
     );
     return (
       <GestureDetector gesture={gesture}>
