@@ -11,6 +11,8 @@ type Props<Value extends string> = {
   options: Record<NoInfer<Value>, string>;
   value: Value;
   onChange: (value: NoInfer<Value>) => void;
+  /** Only as wide as its words. On a phone, segments that grow take all the room that their row has. */
+  snug?: boolean;
 };
 
 const useStyles = makeStyles(colors => ({
@@ -25,12 +27,12 @@ const useStyles = makeStyles(colors => ({
     outlineOffset: -1,
   },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: size.control,
     minWidth: size.control,
     padding: space.xs,
   },
+  grown: { flexGrow: 1 },
   face: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -46,6 +48,7 @@ export function Segmented<Value extends string>({
   options,
   value,
   onChange,
+  snug,
 }: Props<Value>) {
   const styles = useStyles();
   return (
@@ -56,7 +59,7 @@ export function Segmented<Value extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => option !== value && onChange(option)}
-          style={styles.segment}
+          style={[styles.segment, !snug && styles.grown]}
         >
           <View style={[styles.face, option === value && styles.chosen]}>
             <Text

@@ -80,6 +80,7 @@ export const ViewToggle = memo(
       />
     ) : (
       <Segmented
+        snug
         label="View"
         options={VIEWS}
         value={current}

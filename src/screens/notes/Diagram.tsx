@@ -13,7 +13,7 @@ import { useSnapshot } from '@/hooks/useSnapshot';
 import { useShow } from '@/store/ShowContext';
 import type { Stroke } from '@core/contract/notes';
 
-const styles = StyleSheet.create({ card: { flexGrow: 0, flexBasis: 240 } });
+const styles = StyleSheet.create({ card: { flexGrow: 0, minHeight: 240 } });
 
 export const StrokePath = ({
   stroke: { points, color, width },
@@ -58,7 +58,12 @@ function Snapshot({
   });
   return (
     <>
-      <View role="img" aria-label="Diagram" style={StyleSheet.absoluteFill}>
+      <View
+        accessible
+        role="img"
+        aria-label="Diagram"
+        style={StyleSheet.absoluteFill}
+      >
         <FieldScene {...scene} camera={camera} detail="plain">
           <StillDrawing>
             {strokes.map((stroke, index) => (
