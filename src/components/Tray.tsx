@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTrayTurn } from '@/hooks/useTrayTurn';
 import { corner, size, space } from '@/theme/theme';
 import { makeStyles } from '@/theme/useColors';
 
@@ -44,7 +45,7 @@ const useStyles = makeStyles(colors => ({
   content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
 }));
 
-/** A sheet that comes up from the bottom. It is open for as long as it is rendered. */
+/** A sheet that comes up from the bottom. It is open while it is rendered, once no other is. */
 export function Tray({
   title,
   subtitle,
@@ -54,6 +55,10 @@ export function Tray({
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasTurn = useTrayTurn();
+  if (!hasTurn) {
+    return null;
+  }
   const clearance = {
     marginTop: insets.top + space.xl,
     paddingBottom: insets.bottom,
