@@ -64,12 +64,14 @@ export function useSongCount(player: Player) {
           lastCount: setCounts[loop?.lastSet ?? setCounts.length - 1],
         },
       );
-      if (frames.isActive !== (motion !== null)) {
+      const wasRunning = frames.isActive;
+      if (wasRunning !== (motion !== null)) {
         shownMs.set(NaN);
         frames.setActive(motion !== null);
       }
       // While a finger scrubs, it moves the count itself, ahead of the player.
-      if (!motion && !scrubbing) {
+      // But the frames that ran before the player heard of it have written over its first touch.
+      if (!motion && (!scrubbing || wasRunning)) {
         songCount.set(player.songCountOf(playback));
       }
     }

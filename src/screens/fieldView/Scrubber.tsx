@@ -40,6 +40,7 @@ export function Scrubber({ songIndex }: { songIndex: number }) {
   const loop = usePlayback(playback => playback.loop);
   const [width, setWidth] = useState(0);
   const toldAtMs = useSharedValue(0);
+  const heldX = useSharedValue<number | null>(null);
   const { setCounts } = player.timelines[songIndex];
   const lastCount = setCounts[setCounts.length - 1];
   const dpPerCount = Math.max(1, width - THUMB_DP) / Math.max(1, lastCount);
@@ -50,6 +51,7 @@ export function Scrubber({ songIndex }: { songIndex: number }) {
   const follow = (x: number, released: boolean) => {
     'worklet';
     const count = clamp((x - THUMB_DP / 2) / dpPerCount, 0, lastCount);
+    heldX.set(released ? null : x);
     songCount.set(count);
     if (released || Date.now() - toldAtMs.get() >= READOUT_EVERY_MS) {
       toldAtMs.set(released ? 0 : Date.now());
@@ -57,6 +59,7 @@ export function Scrubber({ songIndex }: { songIndex: number }) {
     }
   };
   const drag = usePanGesture({
+    testID: 'scrub',
     minDistance: 0,
     onBegin: ({ x }) => {
       'worklet';
@@ -66,9 +69,13 @@ export function Scrubber({ songIndex }: { songIndex: number }) {
       'worklet';
       follow(x, false);
     },
-    onFinalize: ({ x }) => {
+    // A touch that is canceled, or on iOS a tap, ends with no finger to give it a place.
+    onFinalize: () => {
       'worklet';
-      follow(x, true);
+      const x = heldX.get();
+      if (x !== null) {
+        follow(x, true);
+      }
     },
   });
   const thumb = useAnimatedStyle(() => ({
