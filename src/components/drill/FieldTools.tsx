@@ -17,7 +17,13 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     pointerEvents: 'box-none',
   },
-  tool: { height: size.control, paddingHorizontal: 2, paddingTop: 6 },
+  tool: {
+    height: size.control,
+    paddingHorizontal: 2,
+    paddingTop: 6,
+    // Android's gestures reach through a view that has no backing, and a radius gives it a clear one.
+    borderRadius: corner.sm,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

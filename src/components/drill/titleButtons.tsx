@@ -30,7 +30,6 @@ const useStyles = makeStyles(colors => ({
     right: -2,
     top: -2,
     minWidth: 19,
-    overflow: 'hidden',
     borderRadius: corner.md - 2,
     backgroundColor: colors.accent,
     pointerEvents: 'none',
@@ -80,16 +79,16 @@ export const NotesButton = memo(() => {
         onPress={() => go.navigate('Notes')}
       />
       {length > 0 && (
-        <Text
-          kind="smallStrong"
-          tone="ground"
-          centered
-          aria-hidden
-          allowFontScaling={false}
-          style={styles.count}
-        >
-          {length}
-        </Text>
+        <View aria-hidden style={styles.count}>
+          <Text
+            kind="smallStrong"
+            tone="ground"
+            centered
+            allowFontScaling={false}
+          >
+            {length}
+          </Text>
+        </View>
       )}
     </View>
   );

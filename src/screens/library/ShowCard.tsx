@@ -94,6 +94,8 @@ export function ShowCard({ file, holding, onOpen, onRetry, onDelete }: Props) {
       <Row gap="none" style={styles.face}>
         {ready ? (
           <Tappable
+            // A swipe that the system cancels never reports that it closed.
+            onTouchStart={() => (swiping.current = false)}
             onPress={() => !swiping.current && onOpen()}
             style={styles.about}
           >
