@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '@/components/Tappable';
@@ -108,7 +108,7 @@ export function CountStrip({ move, count }: { move: Move; count: number }) {
   );
   const row = Math.floor((count - 1) / columns);
   const topRow = Math.max(0, row - Math.floor((rowsInView - 1) / 2));
-  useEffect(
+  const keepInView = useCallback(
     () =>
       scroller.current?.scrollTo({
         y: topRow * height,
@@ -116,11 +116,14 @@ export function CountStrip({ move, count }: { move: Move; count: number }) {
       }),
     [topRow, height],
   );
+  useEffect(keepInView, [keepInView]);
 
   return (
     <ScrollView
       ref={scroller}
       nestedScrollEnabled
+      // Android scrolls before it adds a longer set's rows, and stops at the old end.
+      onContentSizeChange={keepInView}
       onLayout={({ nativeEvent }) =>
         nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
       }

@@ -25,7 +25,11 @@ type Props = {
   turn: (step: 1 | -1) => void;
 };
 
-const styles = StyleSheet.create({ closed: { display: 'none' } });
+const styles = StyleSheet.create({
+  // A phone's UI thread may paint any commit, even one that a layout effect replaces.
+  unseen: { opacity: 0 },
+  closed: { display: 'none' },
+});
 
 /** A page of the book. One that is not open is laid out once, unseen, and kept ready. */
 export function Leaf({ place, open, controls, turn }: Props) {
@@ -54,9 +58,10 @@ export function Leaf({ place, open, controls, turn }: Props) {
 
   return (
     <View
+      collapsable={false}
       style={[
         StyleSheet.absoluteFill,
-        laidOut === at && !open && styles.closed,
+        !open && (laidOut === at ? styles.closed : styles.unseen),
       ]}
     >
       <BookPage at={at} sentence={sentence} controls={field} turn={turn} />
