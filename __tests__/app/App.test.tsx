@@ -1,12 +1,19 @@
 /** The whole app on React Native's own components, which the browser tests replace with the web's. */
 import {
+  act,
   configure,
+  fireEvent,
   render,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 import { PermissionRefusedError } from '@/services/device/device';
 
@@ -64,6 +71,9 @@ it('names each mistake in a sign-in beside its field', async () => {
     await screen.findByText('Enter an email address, like name@school.edu.'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter your password.',
+  );
 });
 
 it('opens a stored show where it was left, on every drill screen', async () => {
@@ -76,7 +86,7 @@ it('opens a stored show where it was left, on every drill screen', async () => {
   expect(device.setKeepAwake).toHaveBeenLastCalledWith(true);
 
   await press('Field');
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'Set 3, count 5 of 8',
   });
   expect(drawn('own-mark')[0]).toHaveTextContent('T3');
@@ -91,6 +101,43 @@ it('opens a stored show where it was left, on every drill screen', async () => {
   expect(screen.getByRole('button', { name: /^Set 3/ })).toHaveTextContent(
     /Side 1: On 45/,
   );
+});
+
+it('opens a show after a swipe on its card was cut short', async () => {
+  start(sampleDisk('phone-v1'));
+  const card = await screen.findByRole('button', { name: /^Opener/ });
+  fireEvent(card, 'swipeableOpenStartDrag');
+  fireEvent(card, 'touchStart');
+  await press(/^Opener/);
+  expect(await screen.findByText('Drill Book View')).toBeOnTheScreen();
+});
+
+it('ends a scrub where the finger last was', async () => {
+  start(sampleDisk('phone-v1'));
+  await press(/^Opener/);
+  await press('Field View');
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('scrub'), [
+      { state: State.BEGAN, x: 400 },
+      { state: State.FAILED, x: 0 },
+    ]),
+  );
+  const { props } = screen.getByRole('adjustable');
+  expect(props['aria-valuenow']).toBeGreaterThan(0);
+  expect(props['aria-valuenow']).toBe(props['aria-valuemax']);
+});
+
+it('keeps the view switch from taking the whole bar, as Yoga would let it', async () => {
+  start(sampleDisk('phone-v1'));
+  await press(/^Opener/);
+  await press('Drill Book View');
+  await press('More');
+  await press('Views');
+  await press(/Standard layout/, 'radio');
+  await press('Back');
+  expect(screen.getByRole('radio', { name: 'Field' })).not.toHaveStyle({
+    flexGrow: 1,
+  });
 });
 
 it('keeps a note and links to the settings when the camera is refused', async () => {

@@ -7,6 +7,7 @@ import {
 } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { useAnnounced } from '@/hooks/useAnnounced';
 import { corner, size, space, textStyles } from '@/theme/theme';
 import { makeStyles, useColors } from '@/theme/useColors';
 
@@ -44,6 +45,7 @@ export function LabeledInput({ label, hint, problem, ...rest }: InputProps) {
   const styles = useStyles();
   const colors = useColors();
   const footnote = problem ?? hint;
+  useAnnounced(problem);
   return (
     <Stack gap="xs">
       <Text kind="smallStrong" aria-hidden>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnounced } from '@/hooks/useAnnounced';
 import { corner, space } from '@/theme/theme';
 import { useColors } from '@/theme/useColors';
 
@@ -26,10 +27,12 @@ const styles = StyleSheet.create({
 
 export function Notice({ text, tone = 'danger', glyph }: Props) {
   const backgroundColor = useColors()[WASHES[tone]];
+  const alerts = tone === 'danger';
+  useAnnounced(alerts ? text : null);
   return text ? (
     <Row
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={alerts ? 'alert' : undefined}
+      aria-live={alerts ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor }]}
     >
       <Glyph

@@ -81,6 +81,7 @@ function FieldWindow(props: Props & Pick<Shot, 'width' | 'height'>) {
     <>
       <View
         testID="field"
+        accessible
         role="img"
         aria-label="The field"
         style={StyleSheet.absoluteFill}

@@ -35,7 +35,8 @@ function Readout({ songIndex }: { songIndex: number }) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS makes nothing adjustable of role="slider".
+      accessibilityRole="adjustable"
       aria-label="Timeline"
       aria-valuemin={0}
       aria-valuemax={player.timelines[songIndex].landingsMs.length - 1}
