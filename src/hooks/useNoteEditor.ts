@@ -22,10 +22,11 @@ export function useNoteEditor(noteId: string | undefined) {
   const { device } = useApp();
   const { notes } = useWorkspace();
   const { show } = useShow();
-  const { set } = useCurrentSet();
+  const { song, set } = useCurrentSet();
   const [first] = useState(() => {
     const note = notes.entryOf(noteId)?.note;
     return {
+      songId: song.id,
       setId: note?.setId ?? set.id,
       text: note?.text ?? '',
       photos: note?.photos.map((path): DraftPhoto => ({ path })) ?? [],
@@ -70,11 +71,13 @@ export function useNoteEditor(noteId: string | undefined) {
   });
 
   const empty = !text.trim() && photos.length === 0 && strokes.length === 0;
+  // If staff remove the song meanwhile, the note is kept on the set that the editor now shows.
+  const songRemains = show.songs.some(each => each.id === first.songId);
   const store = () =>
     notes.save({
-      id: noteId,
+      id: songRemains ? noteId : undefined,
       drillFileId: show.id,
-      setId: first.setId,
+      setId: songRemains ? first.setId : set.id,
       text: text.trim(),
       photos,
       diagram: strokes.length > 0 ? { strokes } : null,

@@ -1,9 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { bookmarkOf, placeOf, type Bookmark } from '@/services/drill/bookmarks';
+import { bookmarkOf, type Bookmark } from '@/services/drill/bookmarks';
 import type { OpenShow } from '@/services/drill/copy';
-import { systemClock } from '@/services/player/clock';
-import { Player } from '@/services/player/Player';
+import type { Player } from '@/services/player/Player';
 import { useApp } from '@/store/AppContext';
 import type { ShowSession } from '@/store/ShowContext';
 import { useCan, useStanding, useWorkspace } from '@/store/WorkspaceContext';
@@ -11,7 +10,7 @@ import { coalesced } from '@/utils/turns';
 import { compareNaturally, performersByLabel } from '@core/drill/labels';
 import type { Song } from '@core/drill/show';
 
-import { useAppState } from './useAppState';
+import { usePlayer } from './usePlayer';
 import { useDefaultPerspective, useSettings } from './useSettings';
 import { useSongCount } from './useSongCount';
 
@@ -94,8 +93,6 @@ export function useShowSession({
   title,
   outOfDate,
 }: OpenedShow): ShowSession {
-  const { music } = useApp().device;
-  const { settings } = useWorkspace();
   const ownLabel = useStanding().member?.performerLabel ?? null;
   const seesEverybody = useCan('seeEveryPerformer');
   const defaultPerspective = useDefaultPerspective();
@@ -105,20 +102,8 @@ export function useShowSession({
   >(null);
   const flipped = flippedFrom === defaultPerspective;
 
-  const player = useMemo(() => {
-    const audioOffsetMs = () =>
-      settings.current.get().preferences.audioOffsetMs;
-    return new Player(
-      { show, music, clock: systemClock, audioOffsetMs },
-      placeOf(show.songs, bookmark),
-    );
-  }, [show, bookmark, music, settings]);
-  useEffect(() => {
-    player.cueSoon();
-    return () => player.release();
-  }, [player]);
+  const player = usePlayer(show, bookmark);
   const songCount = useSongCount(player);
-  useAppState('background', () => player.pause());
   useBookmarking(show, player, picked);
   useKeepAwake();
 

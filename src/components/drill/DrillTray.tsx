@@ -29,15 +29,16 @@ const TITLES: Record<TrayName, string> = {
 export function DrillTray({ name, onChange, fieldActions }: Props) {
   const { show, player, performers, pick } = useShow();
   const songIndex = usePlayback(playback => playback.songIndex);
-  const [loopStart, setLoopStart] = useState<number | null>(null);
+  const [firstId, setFirstId] = useState<string>();
   const song = show.songs[songIndex];
+  const firstSet = song.sets.findIndex(set => set.id === firstId);
   const close = () => onChange(null);
 
   function pickLoopEnd(setIndex: number) {
-    if (loopStart === null) {
-      setLoopStart(setIndex);
+    if (firstSet < 0) {
+      setFirstId(song.sets[setIndex].id);
     } else {
-      player.setLoop({ firstSet: loopStart, lastSet: setIndex });
+      player.setLoop({ firstSet, lastSet: setIndex });
       close();
     }
   }
@@ -45,9 +46,9 @@ export function DrillTray({ name, onChange, fieldActions }: Props) {
   return (
     <Tray
       title={
-        loopStart === null
+        firstSet < 0
           ? TITLES[name]
-          : `From set ${song.sets[loopStart]?.number} through which?`
+          : `From set ${song.sets[firstSet].number} through which?`
       }
       scrolls={name === 'more'}
       onClose={close}
@@ -78,7 +79,7 @@ export function DrillTray({ name, onChange, fieldActions }: Props) {
         <SetList
           offers={(inSong, setIndex) =>
             inSong === songIndex &&
-            setIndex >= (loopStart ?? 0) &&
+            setIndex >= firstSet &&
             song.sets[setIndex].counts > 0
           }
           onPick={(_, setIndex) => pickLoopEnd(setIndex)}

@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import { usePlayback } from '@/hooks/usePlayback';
 import { useShow } from '@/store/ShowContext';
+import { setSpanText } from '@/utils/setSpan';
 
 import { Notice } from '../Notice';
 import { StatusMessage } from '../StatusMessage';
@@ -14,8 +15,20 @@ export const ShowNotices = memo(() => {
     const { audioPath } = show.songs[songIndex];
     return audioPath !== null && !show.mediaUris[audioPath];
   });
+  const looped = usePlayback(
+    ({ songIndex, loop }) =>
+      loop &&
+      setSpanText(
+        show.songs[songIndex].sets.slice(loop.firstSet, loop.lastSet + 1),
+      ),
+  );
   return (
     <>
+      <Notice
+        tone="accent"
+        glyph="loop"
+        text={looped && `Looping: ${looped}`}
+      />
       {outOfDate && (
         <Notice
           tone="warning"

@@ -57,6 +57,12 @@ export function NoteEditorScreen({ route }: ShowScreenProps<'NoteEditor'>) {
         label="Note"
         placeholder="Guide to the left, horn up on 7"
         multiline
+        maxLength={LIMITS.noteCharacters}
+        hint={
+          editor.text.length >= LIMITS.noteCharacters
+            ? `A note holds up to ${LIMITS.noteCharacters} characters.`
+            : undefined
+        }
         value={editor.text}
         onChangeText={editor.setText}
       />
