@@ -206,6 +206,12 @@ describe('landings', () => {
     expect(landingsText(across(knots))).toBe(text);
   });
 
+  test('two landings on different counts each name theirs', () => {
+    expect(
+      landingsText(moveThrough([0, -28, 32], [4, -24, 32], [8, -24, 28])),
+    ).toBe('Lands on the 35 on count 4 and the front hash on count 8');
+  });
+
   test('marching along a yard line lands only on the hash', () => {
     expect(landingsText(moveThrough([0, 24, 20], [8, 24, 28]))).toBe(
       'Lands on the front hash',

@@ -78,10 +78,10 @@ export function turnsText(turns: number[]): string | null {
 export const theLine = ({ lineName }: Crossing): string =>
   /^line /i.test(lineName) ? lineName : `the ${lineName}`;
 
-/** "Lands on the 35", with the count where that is before the last. */
+/** "Lands on the 35", with the counts if any landing comes before the last. */
 export function landingsText(move: Move): string | null {
   const parts = move.landings.map(landing =>
-    landing.stepCount < move.counts
+    move.landings[0].stepCount < move.counts
       ? `${theLine(landing)} on count ${landing.stepCount}`
       : theLine(landing),
   );

@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useLayoutEffect, useMemo } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { lastRestyle, nearestTo, neighborsOf } from '@/components/field/crowd';
 import type { SceneProps } from '@/components/field/FieldScene';
@@ -86,6 +86,7 @@ export function useScene({
 /** The same scene with everybody standing on the set's dots. */
 export function useOnDot(scene: Scene): Scene {
   const dotCount = scene.setCounts[scene.setIndex];
-  const songCount = useDerivedValue(() => dotCount);
+  const songCount = useSharedValue(dotCount);
+  useLayoutEffect(() => songCount.set(dotCount), [songCount, dotCount]);
   return { ...scene, songCount, count: scene.song.sets[scene.setIndex].counts };
 }

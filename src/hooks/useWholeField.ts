@@ -81,7 +81,7 @@ export function useWholeField(
     field: {
       scene,
       frame: framed.frame,
-      subject: song,
+      subject: song.exportId,
       controls,
       followed: following ? own : null,
       detail: 'plain' as const,

@@ -2,7 +2,14 @@
  * Upright, the field lies between the figures. One-handed, the controls run up
  * that edge. Sideways, everything else stands in a column beside the field.
  */
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -135,9 +142,15 @@ type BodyProps = {
   /** The field, which takes all spare room. */
   stage: ReactNode;
   details: ReactNode;
+  /** A new one starts at the top. */
+  subject?: unknown;
 };
 
-export function DrillBody({ name, lead, stage, details }: BodyProps) {
+export function DrillBody({ name, lead, stage, details, subject }: BodyProps) {
+  const scroller = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [subject]);
   const { hand, sideways, height } = useDrillLayout(name);
   const headHeight = useContext(HeadHeight);
   const leadClearsRail = height > 500 + 140 * useTextScale() ** 2;
@@ -149,6 +162,7 @@ export function DrillBody({ name, lead, stage, details }: BodyProps) {
   );
   const column = (
     <ScrollView
+      ref={scroller}
       contentContainerStyle={styles.content}
       alwaysBounceVertical={false}
       tabIndex={0}

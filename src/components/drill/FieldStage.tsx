@@ -11,7 +11,7 @@ import type { Track } from '@core/drill/track';
 
 import { FieldGestures, type FieldHandlers } from '../field/FieldGestures';
 import { FieldScene } from '../field/FieldScene';
-import { moveCamera } from '../field/lens';
+import { moveCamera, project } from '../field/lens';
 import type { PathDetail } from '../field/pathLayout';
 import { useCamera, type Shot } from '../field/useCamera';
 import { useFollowing } from '../field/useFollowing';
@@ -31,6 +31,8 @@ export const useStageStyles = makeStyles(colors => ({
   },
 }));
 
+const styles = StyleSheet.create({ window: { flex: 1, overflow: 'hidden' } });
+
 /** What buttons can do to a field in place of its gestures. */
 export type FieldControls = { zoomBy: (zoom: number) => void; fit: () => void };
 
@@ -42,7 +44,7 @@ type Props = Pick<FieldHandlers, 'onTap'> &
     controls: Ref<FieldControls>;
     followed?: Track | null;
     tools?: ReactNode;
-    /** Lies over the top of the field. */
+    /** Stands under the field. */
     children?: ReactNode;
   };
 
@@ -68,7 +70,10 @@ function FieldWindow(props: Props & Pick<Shot, 'width' | 'height'>) {
     zoomBy: zoom => {
       const { viewport, reach } = rig.liveStance.get();
       const to = moveCamera(rig.live.get(), viewport, reach, {
-        about: { x: width / 2, y: height / 2 },
+        about:
+          detail !== 'plain' && scene.page
+            ? project(rig.liveLens.get(), scene.page.move.dot)
+            : { x: width / 2, y: height / 2 },
         zoom,
         slide: { x: 0, y: 0 },
       });
@@ -96,7 +101,6 @@ function FieldWindow(props: Props & Pick<Shot, 'width' | 'height'>) {
           onFlick={props.onFlick}
         />
       </View>
-      {props.children}
       <FieldTools>
         {!camera.isFramed && <FieldTool face="Fit" glyph="fit" onPress={fit} />}
         {props.tools}
@@ -108,10 +112,13 @@ function FieldWindow(props: Props & Pick<Shot, 'width' | 'height'>) {
 /** A field that can be pinched, dragged, tapped and turned around. */
 export const FieldStage = (props: Props) => (
   <View style={useStageStyles().stage}>
-    <Measured>
-      {(width, height) => (
-        <FieldWindow {...props} width={width} height={height} />
-      )}
-    </Measured>
+    <View style={styles.window}>
+      <Measured>
+        {(width, height) => (
+          <FieldWindow {...props} width={width} height={height} />
+        )}
+      </Measured>
+    </View>
+    {props.children}
   </View>
 );

@@ -46,6 +46,7 @@ export const PerformerButton = memo(
         kind="strong"
         tone="accent"
         numberOfLines={1}
+        ellipsizeMode="middle"
         maxFontSizeMultiplier={1.3}
       >
         {label}

@@ -62,12 +62,13 @@ const LineName = memo(
     const styles = useStyles();
     const { liveLens } = useLive();
     const placed = useAnimatedStyle(() => {
-      const { originX, originY, stepX, stepY } = liveLens.get();
+      const { originX, originY, stepX, stepY, width } = liveLens.get();
+      const x = originX + atSteps * stepX;
       return axis === 'x'
         ? {
-            transform: [
-              { translateX: originX + atSteps * stepX - NUMBER_DP / 2 },
-            ],
+            // Half of 35 would read as 3 or 5.
+            opacity: x < 8 || x > width - 8 ? 0 : 1,
+            transform: [{ translateX: x - NUMBER_DP / 2 }],
           }
         : {
             transform: [

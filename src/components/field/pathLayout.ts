@@ -57,9 +57,7 @@ export function layOutPaths(
   );
   taken.lines.takeLine(countsOut, 6);
   const marks =
-    detail === 'plain'
-      ? []
-      : placeMarks(page, detail === 'book', lens, scale, taken);
+    detail === 'plain' ? [] : placeMarks(page, detail, lens, scale, taken);
 
   const arrows = (counts: Point[], sizeDp: number) =>
     arrowsData(counts, sizeDp * scale, 110, at => {

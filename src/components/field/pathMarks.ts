@@ -24,7 +24,7 @@ const BEARINGS = [0, 4, 1, -1, 3, -3, 2, -2];
  */
 export function placeMarks(
   page: Page,
-  withNext: boolean,
+  detail: 'book' | 'move',
   lens: Lens,
   scale: number,
   taken: { marks: Occupancy; lines: Occupancy },
@@ -43,8 +43,12 @@ export function placeMarks(
     );
     const home = { ...anchor, width, height };
     let box = home;
-    if (taken.marks.isTaken(home)) {
-      const around = [22, 32, 46, 62]
+    // Count by count, the performer's own mark would cover a tag just when it matters.
+    if (
+      taken.marks.isTaken(home) ||
+      (detail === 'move' && kind === 'crossing')
+    ) {
+      const around = [26, 34, 46, 62]
         .flatMap(reach =>
           BEARINGS.map(bearing => {
             const angle = ((preferredEighths + bearing) * Math.PI) / 4;
@@ -67,7 +71,7 @@ export function placeMarks(
 
   // Sets that share one spot share one mark, since a mark off to the side would read as a move.
   const { move, set, previousSet } = page;
-  const next = withNext ? page.next : null;
+  const next = detail === 'book' ? page.next : null;
   const isHere = (spot: Point) => distance(spot, move.dot) < SAME_SPOT_STEPS;
   const first = previousSet && isHere(move.spots[0]) ? previousSet : set;
   const last = next && isHere(next.move.dot) ? next.set : set;

@@ -1,6 +1,7 @@
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useDrillLayout } from '@/components/drill/DrillLayout';
 import { Tappable } from '@/components/Tappable';
 import { Text, useTextScale } from '@/components/Text';
 import { useShow } from '@/store/ShowContext';
@@ -10,8 +11,8 @@ import type { Move } from '@core/drill/move';
 import { countEvents } from '@core/drill/pageWords';
 import { range } from '@core/lists';
 
-/** The rest is the field's. */
-const SHARE_OF_SCREEN = 0.22;
+/** Upright, the rest is the field's. */
+const SHARE_OF_HEIGHT = { upright: 0.22, sideways: 0.4 };
 const CELL_DP = size.control + 4;
 
 const useStyles = makeStyles(colors => ({
@@ -102,10 +103,9 @@ export function CountStrip({ move, count }: { move: Move; count: number }) {
   const height = CELL_DP * scale;
   const columns =
     [8, 6, 4, 3].find(each => width / each >= size.control * scale) ?? 2;
-  const rowsInView = Math.max(
-    1,
-    Math.floor((useWindowDimensions().height * SHARE_OF_SCREEN) / height),
-  );
+  const screen = useDrillLayout('CountFollower');
+  const share = SHARE_OF_HEIGHT[screen.sideways ? 'sideways' : 'upright'];
+  const rowsInView = Math.max(1, Math.floor((screen.height * share) / height));
   const row = Math.floor((count - 1) / columns);
   const topRow = Math.max(0, row - Math.floor((rowsInView - 1) / 2));
   const keepInView = useCallback(

@@ -40,6 +40,7 @@ export const BookPage = memo(({ at, sentence, controls, turn }: Props) => {
   return (
     <DrillBody
       name="DrillBook"
+      subject={at}
       lead={
         <PageSwipe onTurn={turn}>
           <CoordinatePanel

@@ -14,7 +14,7 @@ import type { Surface } from '@core/drill/surface';
 const useStyles = makeStyles(colors => ({
   callout: {
     paddingLeft: space.md,
-    borderBottomWidth: 1,
+    borderTopWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.accentWash,
   },
