@@ -64,11 +64,11 @@ const LineName = memo(
     const placed = useAnimatedStyle(() => {
       const { originX, originY, stepX, stepY, width } = liveLens.get();
       const x = originX + atSteps * stepX;
+      // Half of 35 would read as 3 or 5.
+      const whole = x >= 8 && x <= width - 8;
       return axis === 'x'
         ? {
-            // Half of 35 would read as 3 or 5.
-            opacity: x < 8 || x > width - 8 ? 0 : 1,
-            transform: [{ translateX: x - NUMBER_DP / 2 }],
+            transform: [{ translateX: whole ? x - NUMBER_DP / 2 : -NUMBER_DP }],
           }
         : {
             transform: [
