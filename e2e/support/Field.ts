@@ -24,8 +24,9 @@ export class Field {
   dots = (): Promise<Record<string, Point>> =>
     this.atRest(async () => {
       await expect(this.marks('x-line-name').first()).toBeAttached();
-      const colored = await this.marks('dots').evaluateAll(
-        (paths: SVGPathElement[]) =>
+      const colored = await this.marks('dots')
+        .locator('path')
+        .evaluateAll((paths: SVGPathElement[]) =>
           paths
             .filter(path => path.getAttribute('d'))
             .map(path => {
@@ -34,7 +35,7 @@ export class Field {
               ).matrixTransform(path.getScreenCTM() ?? undefined);
               return { color: path.getAttribute('stroke'), x, y };
             }),
-      );
+        );
       const own = await this.marks('own-mark').evaluateAll(marks =>
         marks.map(mark => {
           const { x, y, width, height } = mark.getBoundingClientRect();

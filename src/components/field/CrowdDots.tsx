@@ -56,7 +56,7 @@ const DotsOfColor = memo(
       }
       return { d, strokeWidth: sizeDp * TENTHS };
     });
-    return <AnimatedPath testID="dots" animatedProps={drawn} stroke={color} />;
+    return <AnimatedPath animatedProps={drawn} stroke={color} />;
   },
 );
 
@@ -75,7 +75,12 @@ export const CrowdDots = memo(({ neighbors, scale }: Props) => {
   );
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <G transform={`scale(${1 / TENTHS})`} strokeLinecap="round" fill="none">
+      <G
+        testID="dots"
+        transform={`scale(${1 / TENTHS})`}
+        strokeLinecap="round"
+        fill="none"
+      >
         {groups.map((group, index) => (
           <DotsOfColor key={index} {...group} scale={scale} />
         ))}

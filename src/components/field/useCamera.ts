@@ -91,8 +91,13 @@ export function useCamera({
         'worklet';
         live.set(to);
         if (outruns(to, drawn.get(), liveStance.get().viewport)) {
-          drawn.set(to);
-          scheduleOnRN(redraw, to, settled);
+          // Fingers that are pulling back will go on, so the field is drawn from a little further off.
+          const pullingBack = !settled && to.dpPerYard < drawn.get().dpPerYard;
+          const ahead = pullingBack
+            ? { ...to, dpPerYard: to.dpPerYard * 0.7 }
+            : to;
+          drawn.set(ahead);
+          scheduleOnRN(redraw, ahead, settled);
         }
       },
       /** Draws for where a move has ended. */
