@@ -7,6 +7,7 @@ import {
   screen,
   userEvent,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import { AccessibilityInfo, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -62,6 +63,11 @@ async function press(name, role = 'button') {
   expect(looseText(screen.root)).toEqual([]);
 }
 
+/** On the field that shows, and not on the hidden pages beside it. */
+const onField = id =>
+  within(screen.getByTestId('field')).getByTestId(id, {
+    includeHiddenElements: true,
+  });
 const drawn = id => screen.getAllByTestId(id, { includeHiddenElements: true });
 
 it('names each mistake in a sign-in beside its field', async () => {
@@ -82,14 +88,14 @@ it('opens a stored show where it was left, on every drill screen', async () => {
   await press('Drill Book View');
   expect(screen.getByTestId('coordinate')).toHaveTextContent(/Side 1: On 45/);
   expect(screen.getByTestId('step-size')).toHaveTextContent(/4 to 5/);
-  expect(drawn('dot-mark')[0]).toHaveTextContent('3');
+  expect(onField('dot-mark')).toHaveTextContent('3');
   expect(device.setKeepAwake).toHaveBeenLastCalledWith(true);
 
   await press('Field');
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'Set 3, count 5 of 8',
   });
-  expect(drawn('own-mark')[0]).toHaveTextContent('T3');
+  expect(onField('own-mark')).toHaveTextContent('T3');
 
   await press('More');
   await press('Count Follower');
