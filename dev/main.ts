@@ -1,9 +1,9 @@
 /** `npm run dev`: the API, the demo and the app in a browser. */
-import { mkdtempSync, rmSync, watch } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { rmSync, watch } from 'node:fs';
 import path from 'node:path';
 
 import { devDatabaseUrl } from './api/databases';
+import { temporaryFolder } from './api/temporaryFolder';
 import { TEST_PASSWORD } from './demo/people';
 import { DEMO_ENSEMBLES, seedDemo } from './demo/seed';
 import { bundleForBrowser } from './host/bundle';
@@ -35,7 +35,7 @@ async function storage() {
   console.log(
     'DATABASE_URL is not set, so data is kept in the in-memory fake and is gone when this stops.',
   );
-  const mediaDir = mkdtempSync(path.join(tmpdir(), 'stepoff-'));
+  const mediaDir = await temporaryFolder();
   process.on('exit', () => rmSync(mediaDir, { recursive: true, force: true }));
   return { mediaDir };
 }
